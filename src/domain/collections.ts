@@ -1,0 +1,60 @@
+interface Identified {
+  id: string;
+}
+
+export function findById<Item extends Identified>(
+  items: readonly Item[],
+  id: string | null | undefined,
+): Item | undefined {
+  return id == null ? undefined : items.find((item) => item.id === id);
+}
+
+/** Like `findById`, for an `id` that must exist. */
+export function getById<Item extends Identified>(items: readonly Item[], id: string): Item {
+  const item = findById(items, id);
+  if (!item) throw new Error(`No record has id ${id}`);
+  return item;
+}
+
+export function removeById<Item extends Identified>(items: readonly Item[], id: string): Item[] {
+  return items.filter((item) => item.id !== id);
+}
+
+/** Replaces the items that share an id with one of `replacements`, keeping their order. */
+export function replaceById<Item extends Identified>(
+  items: readonly Item[],
+  replacements: readonly Item[],
+): readonly Item[] {
+  if (replacements.length === 0) return items;
+  const replacementsById = new Map(replacements.map((item) => [item.id, item]));
+  return items.map((item) => replacementsById.get(item.id) ?? item);
+}
+
+/** Replaces the item with the id of `item`, or prepends `item` when there is none. */
+export function upsertById<Item extends Identified>(
+  items: readonly Item[],
+  item: Item,
+): readonly Item[] {
+  return findById(items, item.id) ? replaceById(items, [item]) : [item, ...items];
+}
+
+export function countWhere<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  return items.reduce((count, item) => (predicate(item) ? count + 1 : count), 0);
+}
+
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
