@@ -1,0 +1,73 @@
+import { desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { SqlClient } from '../database';
+import type {
+  categories,
+  dialogueLines,
+  films,
+  materials,
+  projects,
+  reviews,
+  tasks,
+} from '../tables';
+
+export type RecordTable =
+  | typeof categories
+  | typeof dialogueLines
+  | typeof films
+  | typeof materials
+  | typeof projects
+  | typeof reviews
+  | typeof tasks;
+
+/** Matches `ids` through a single parameter, so their count is not bound by SQLite's limit. */
+export function matchIds(column: SQLiteColumn, ids: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
+}
+
+/** Returns the rows of `table`, newest first: all of them, or those with the given `ids`. */
+export async function selectRecords<Table extends RecordTable>(
+  client: SqlClient,
+  table: Table,
+  ids?: readonly string[],
+): Promise<Table['$inferSelect'][]> {
+  return client
+    .select()
+    .from<RecordTable>(table)
+    .where(ids && matchIds(table.id, ids))
+    .orderBy(desc(table.createdAt), desc(sql`rowid`));
+}
+
+/** Uses ON CONFLICT DO UPDATE, because INSERT OR REPLACE would trigger the delete rules. */
+export async function upsertRecord<Table extends RecordTable>(
+  client: SqlClient,
+  table: Table,
+  record: Table['$inferSelect'],
+): Promise<void> {
+  await client
+    .insert<RecordTable>(table)
+    .values(record)
+    .onConflictDoUpdate({ target: table.id, set: record });
+}
+
+export async function deleteRecord(
+  client: SqlClient,
+  table: RecordTable,
+  id: string,
+): Promise<void> {
+  await client.delete(table).where(eq(table.id, id));
+}
+
+/** 500 rows of the widest table stay under SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+export async function insertRecords<Table extends RecordTable>(
+  client: SqlClient,
+  table: Table,
+  records: readonly Table['$inferSelect'][],
+): Promise<void> {
+  for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
+    await client.insert<RecordTable>(table).values(records.slice(start, start + INSERT_BATCH_SIZE));
+  }
+}
