@@ -1,0 +1,55 @@
+import { listImageFileNames } from '@/domain/notebook';
+import { ignoreFailure } from '@/lib/ignore-failure';
+
+import type { ActionContext } from './notebook-state';
+
+/** A form's image: already in the image directory, or a temporary file that Save will copy. */
+export type ImageDraft = { kind: 'stored'; fileName: string } | { kind: 'temporary'; uri: string };
+
+const IMAGE_EXTENSION_PATTERN = /\.(?:jpe?g|png|webp|gif|heic|heif|avif)$/i;
+
+/** Failure leaves an orphan, which `deleteOrphanedImages` removes at the next launch. */
+export async function deleteImageFile(
+  { services: { fileStorage } }: ActionContext,
+  fileName: string | null,
+): Promise<void> {
+  if (fileName === null) return;
+  await ignoreFailure(fileStorage.deleteFile(fileStorage.getUri('images', fileName)));
+}
+
+/**
+ * Calls `commit` with the file name of `draft`, copying a temporary image into the image directory
+ * first. The copy is deleted when `commit` fails, and `previousFileName` after it succeeds.
+ */
+export async function commitWithImage<Result>(
+  context: ActionContext,
+  { draft, previousFileName }: { draft: ImageDraft | null; previousFileName: string | null },
+  commit: (fileName: string | null) => Promise<Result>,
+): Promise<Result> {
+  if (draft?.kind === 'stored') return commit(draft.fileName);
+
+  const { fileStorage, createId } = context.services;
+  let fileName: string | null = null;
+  let result: Result;
+  try {
+    if (draft) {
+      const extension = IMAGE_EXTENSION_PATTERN.exec(draft.uri)?.[0].toLowerCase() ?? '.jpg';
+      fileName = createId() + extension;
+      await fileStorage.copyFile(draft.uri, fileStorage.getUri('images', fileName));
+    }
+    result = await commit(fileName);
+  } catch (error) {
+    await deleteImageFile(context, fileName);
+    throw error;
+  }
+  await deleteImageFile(context, previousFileName);
+  return result;
+}
+
+/** Deletes the image files that no record references. Call it inside `runExclusive`. */
+export async function deleteOrphanedImages(context: ActionContext): Promise<void> {
+  const referencedFileNames = new Set(listImageFileNames(context.store.getState()));
+  for (const fileName of await context.services.fileStorage.listFileNames('images')) {
+    if (!referencedFileNames.has(fileName)) await deleteImageFile(context, fileName);
+  }
+}

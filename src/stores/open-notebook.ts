@@ -1,0 +1,74 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand';
+
+import { openDatabase } from '@/database/database';
+import { MIGRATIONS } from '@/database/migrations';
+import { selectNotebookIndex } from '@/database/repositories/notebook-repository';
+import { SCHEMA_VERSION } from '@/database/schema-version';
+import { ignoreFailure } from '@/lib/ignore-failure';
+import type { AppServices } from '@/services/app-services';
+
+import { createCategoryActions } from './category-actions';
+import { createDialogueActions } from './dialogue-actions';
+import { createFileActions } from './file-actions';
+import { createFilmActions } from './film-actions';
+import { deleteOrphanedImages } from './image-files';
+import { createMaterialActions } from './material-actions';
+import type { ActionContext, NotebookState } from './notebook-state';
+import { createProjectActions } from './project-actions';
+import { createReviewActions } from './review-actions';
+import { readSettings, SETTINGS_KEYS } from './settings';
+import { createTaskActions } from './task-actions';
+
+function createActions(context: ActionContext) {
+  return {
+    ...createCategoryActions(context),
+    ...createDialogueActions(context),
+    ...createFileActions(context),
+    ...createFilmActions(context),
+    ...createMaterialActions(context),
+    ...createProjectActions(context),
+    ...createReviewActions(context),
+    ...createTaskActions(context),
+
+    /** Deletes the files that a crash or an earlier share left, except the one at `keepUri`. */
+    deleteLeftoverFiles: (keepUri?: string) =>
+      context.runExclusive(async () => {
+        await ignoreFailure(context.services.fileStorage.clearTemporaryFiles(keepUri));
+        await ignoreFailure(deleteOrphanedImages(context));
+      }),
+  };
+}
+
+export type NotebookActions = ReturnType<typeof createActions>;
+
+export interface Notebook extends Pick<ActionContext, 'services' | 'store'> {
+  actions: NotebookActions;
+  /** Closes the database once pending actions have settled. */
+  close: () => Promise<void>;
+}
+
+/** Opens and migrates the database, and loads the notebook index and settings into a store. */
+export async function openNotebook(services: AppServices): Promise<Notebook> {
+  const settings = await readSettings(services.keyValueStorage);
+  const database = await openDatabase(await services.openSqlConnection(), MIGRATIONS);
+  const index = await database.run(selectNotebookIndex).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  // `PRAGMA user_version` is authoritative; this copy is informational.
+  await ignoreFailure(
+    services.keyValueStorage.setItem(SETTINGS_KEYS.schemaVersion, String(SCHEMA_VERSION)),
+  );
+
+  const store = createStore<NotebookState>(() => ({ ...index, settings }));
+  const mutex = new Mutex();
+  const runExclusive: ActionContext['runExclusive'] = (action) =>
+    mutex.runExclusive(() => action(store.getState()));
+  return {
+    services,
+    store,
+    actions: createActions({ database, services, store, runExclusive }),
+    close: () => runExclusive(() => database.close()),
+  };
+}

@@ -1,0 +1,53 @@
+import { deleteRecord, upsertRecord } from '@/database/repositories/record-repository';
+import { tasks } from '@/database/tables';
+import { getById, removeById, upsertById } from '@/domain/collections';
+import { getTimestamp } from '@/domain/dates';
+import {
+  applyTaskEdit,
+  type Task,
+  type TaskFields,
+  taskSchema,
+  type TaskStatus,
+} from '@/domain/task';
+import { findCollaborator } from '@/domain/task-assignment';
+
+import type { ActionContext } from './notebook-state';
+import { createRecordMetadata } from './record-metadata';
+
+export function createTaskActions({ database, services, store, runExclusive }: ActionContext) {
+  async function commitTask(candidate: Task): Promise<Task> {
+    const task = taskSchema.parse(candidate);
+    await database.run((client) => upsertRecord(client, tasks, task));
+    store.setState((state) => ({ tasks: upsertById(state.tasks, task) }));
+    return task;
+  }
+
+  return {
+    /** Updates `taskId`, or creates a task in `projectId` when it is null. */
+    saveTask: (taskId: string | null, projectId: string, fields: TaskFields) =>
+      runExclusive((state) =>
+        commitTask({
+          ...fields,
+          ...createRecordMetadata(state.tasks, taskId, services.createId),
+          projectId,
+          assignee: findCollaborator(getById(state.projects, projectId), fields.assignee),
+        }),
+      ),
+
+    moveTask: (taskId: string, status: TaskStatus) =>
+      runExclusive((state) => {
+        const task = getById(state.tasks, taskId);
+        return commitTask({
+          ...task,
+          ...applyTaskEdit(task, { status }),
+          updatedAt: getTimestamp(),
+        });
+      }),
+
+    deleteTask: (taskId: string) =>
+      runExclusive(async (state) => {
+        await database.run((client) => deleteRecord(client, tasks, taskId));
+        store.setState({ tasks: removeById(state.tasks, taskId) });
+      }),
+  };
+}
