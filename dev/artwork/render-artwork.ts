@@ -7,17 +7,18 @@ import { chromium, type Page } from '@playwright/test';
 
 import { APP_ICONS } from './app-icons';
 import type { Artwork } from './artwork';
+import { SAMPLE_ARTWORKS } from './sample-artworks';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const JPEG_QUALITIES = [90, 86, 82, 78, 74, 70, 65, 60];
+const JPEG_QUALITIES = [86, 78, 70, 60, 50, 40];
 const JPEG_MAX_BYTES = 90_000;
 
 /** Maps the `font-family` values of the posters to files in `@expo-google-fonts`. */
 const FONT_FILES = {
   Display: 'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
   DisplayItalic: 'fraunces/400Regular_Italic/Fraunces_400Regular_Italic.ttf',
-  Serif: 'source-serif-4/400Regular/SourceSerif4_400Regular.ttf',
+  Prose: 'source-serif-4/400Regular/SourceSerif4_400Regular.ttf',
   Sans: 'dm-sans/500Medium/DMSans_500Medium.ttf',
   SansBlack: 'dm-sans/900Black/DMSans_900Black.ttf',
   Typewriter: 'courier-prime/700Bold/CourierPrime_700Bold.ttf',
@@ -62,7 +63,7 @@ async function renderArtwork(page: Page, { outputPath, width, height, markup }: 
 }
 
 async function renderMatchingArtwork(pathFilters: string[]): Promise<void> {
-  const artworks = [...APP_ICONS].filter(
+  const artworks = [...APP_ICONS, ...SAMPLE_ARTWORKS].filter(
     ({ outputPath }) =>
       pathFilters.length === 0 || pathFilters.some((filter) => outputPath.includes(filter)),
   );
