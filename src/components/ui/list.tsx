@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to the top when this changes. Pass the filter and sort state. */
+  scrollResetKey?: unknown;
+}
+
+/** A recycling list. Rows must derive everything from their item, and hold no state of their own. */
+export function List<Item extends { id: string }>({ scrollResetKey, ...props }: ListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyExtractor={getItemId}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Anchoring would keep a record that was just added at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}
+
+function getItemId(item: { id: string }): string {
+  return item.id;
+}

@@ -1,0 +1,50 @@
+import NativeSlider from '@react-native-community/slider';
+import { Platform } from 'react-native';
+
+import { playHaptic } from '@/lib/haptics';
+
+import { useColors } from './theme-scope';
+
+interface SliderProps {
+  /** The accessibility label. */
+  label: string;
+  /** Null shows the thumb at zero; releasing it there reports 0. */
+  value: number | null;
+  valueLabel: string;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+}
+
+export function Slider({ label, value, valueLabel, max, step, onChange }: SliderProps) {
+  const colors = useColors();
+
+  function handleChange(position: number) {
+    // Native sliders report floats, such as 7.4999 for 7.5.
+    const steppedValue = Math.round(position / step) * step;
+    if (steppedValue === value) return;
+    playHaptic('selection');
+    onChange(steppedValue);
+  }
+
+  return (
+    <NativeSlider
+      accessibilityLabel={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={Math.round(value ?? 0)}
+      aria-valuetext={valueLabel}
+      tapToSeek
+      minimumValue={0}
+      maximumValue={max}
+      step={step}
+      value={value ?? 0}
+      onValueChange={handleChange}
+      onSlidingComplete={handleChange}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.chartBar}
+      thumbTintColor={Platform.OS === 'ios' ? undefined : colors.accent}
+      style={{ height: 44 }}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+
+import { type ColorToken, TEXT_STYLES, type TextVariant } from '@/constants/tokens';
+import { mergeClassNames } from '@/lib/class-names';
+
+import { useColors, useThemeScheme } from './theme-scope';
+
+export interface TextInputHandle {
+  focus: () => void;
+}
+
+export interface TextInputProps extends Omit<NativeProps, 'value' | 'defaultValue' | 'maxLength'> {
+  ref?: Ref<TextInputHandle>;
+  value: string;
+  onChangeText: (text: string) => void;
+  variant?: TextVariant;
+  color?: ColorToken;
+  placeholderColor?: ColorToken;
+}
+
+/**
+ * A text input with a controlled interface over an uncontrolled native input, because writing
+ * `value` back on each keystroke breaks CJK composition on iOS. Only a `value` that the user did
+ * not type reaches the native input: an empty one clears it, and any other remounts it.
+ */
+export function TextInput({
+  ref,
+  value,
+  onChangeText,
+  variant = 'input',
+  color = 'text',
+  placeholderColor = 'textMuted',
+  className,
+  style,
+  ...props
+}: TextInputProps) {
+  const colors = useColors();
+  const inputRef = useRef<NativeTextInput>(null);
+  const nativeTextRef = useRef(value);
+  const [mount, setMount] = useState({ key: 0, initialText: value });
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  useLayoutEffect(() => {
+    if (value === nativeTextRef.current) return;
+    nativeTextRef.current = value;
+    if (value === '') inputRef.current?.clear();
+    else setMount(({ key }) => ({ key: key + 1, initialText: value }));
+  }, [value]);
+
+  // A line height on a single-line input shifts its text off centre on iOS.
+  const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
+  return (
+    <NativeTextInput
+      key={mount.key}
+      ref={inputRef}
+      defaultValue={mount.initialText}
+      onChangeText={(text) => {
+        nativeTextRef.current = text;
+        onChangeText(text);
+      }}
+      keyboardAppearance={useThemeScheme()}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors[placeholderColor]}
+      cursorColor={colors.accent}
+      selectionColor={colors.headerAccent}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={mergeClassNames('min-w-0 outline-none', className)}
+      style={[fontStyle, props.multiline && { lineHeight }, { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}
