@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
 import type { AppServices } from '@/services/app-services';
 
@@ -14,9 +14,27 @@ function useOpenNotebook(): Notebook {
   return notebook;
 }
 
-/** Subscribes to the notebook. `selector` must return a stable value; derive lists in `useMemo`. */
+/**
+ * Subscribes to the notebook. `selector` must return a stable value; derive lists in `useMemo`.
+ * A screen that is out of focus catches up when it regains focus, so a save renders one screen.
+ */
 export function useNotebook<Selection>(selector: (state: NotebookState) => Selection): Selection {
-  return useStore(useOpenNotebook().store, selector);
+  const { store } = useOpenNotebook();
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromFocus = navigation?.addListener('focus', onChange);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation?.isFocused() ?? true) onChange();
+      });
+      return () => {
+        unsubscribeFromFocus?.();
+        unsubscribeFromStore();
+      };
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 /** Returns a function that reads the state in an event handler, without subscribing to it. */

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { WritingHeader, type WritingPaneProps } from '../writing/writing-header';
+
+export function DialoguePane(props: WritingPaneProps) {
+  const navigation = useNavigation();
+  return (
+    <WritingHeader
+      {...props}
+      overline="Movie Notes"
+      searchLabel="Search"
+      addLabel="New line"
+      onAdd={() => navigation.navigate('DialogueEditor')}
+    />
+  );
+}
