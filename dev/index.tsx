@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app';
+
+import { createDevServices } from './create-dev-services';
+import { readSwitches } from './switches';
+
+const services = createDevServices(readSwitches());
+
+registerRootComponent(() => <App services={services} />);

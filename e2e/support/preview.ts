@@ -1,0 +1,104 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Switches } from '../../dev/switches';
+
+type Name = string | RegExp;
+type TabName = 'Home' | 'Collection' | 'Materials' | 'Writing' | 'Projects';
+type UploadFile = string | { name: string; mimeType: string; buffer: Buffer };
+
+const LONG_PRESS_DURATION_MS = 700;
+const SETTLE_DURATION_MS = 300;
+
+/** Drives the app as a user does. Role queries skip the screens that are out of focus. */
+export class Preview {
+  constructor(readonly page: Page) {}
+
+  /** Loads the page with `switches`, without waiting for the notebook. */
+  async load(switches: Partial<Switches> = {}) {
+    const entries = Object.entries(switches).map(([name, value]) => [name, String(value)]);
+    await this.page.goto(`/?${new URLSearchParams(entries).toString()}`);
+  }
+
+  async launch(switches: Partial<Switches> = {}) {
+    await this.load(switches);
+    await this.getTab('Home').waitFor({ timeout: 90_000 });
+  }
+
+  async restart() {
+    await this.page.reload();
+    await this.getTab('Home').waitFor({ timeout: 90_000 });
+  }
+
+  getTab(name: TabName): Locator {
+    return this.page.getByRole('tab', { name });
+  }
+
+  getButton(name: Name): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** A chip, a segment or a picker row. */
+  getChoice(name: Name): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  getInput(name: Name): Locator {
+    const options = { name, exact: true };
+    return this.page.getByRole('textbox', options).or(this.page.getByRole('searchbox', options));
+  }
+
+  getText(text: Name): Locator {
+    const focusedContent = this.page.locator('#root *:not([aria-hidden="true"] *)');
+    return this.page.getByText(text, { exact: true }).and(focusedContent);
+  }
+
+  async openTab(name: TabName) {
+    await this.getTab(name).click();
+  }
+
+  async press(name: Name) {
+    await this.getButton(name).first().click();
+  }
+
+  async longPress(name: Name) {
+    await this.getButton(name).first().click({ delay: LONG_PRESS_DURATION_MS });
+  }
+
+  async choose(name: Name) {
+    await this.getChoice(name).first().click();
+  }
+
+  async enterText(name: Name, text: string) {
+    await this.getInput(name).fill(text);
+  }
+
+  /** Taps the slider at `fraction` of its width. */
+  async setSlider(name: Name, fraction: number) {
+    const slider = this.page.getByRole('slider', { name });
+    const width = (await slider.boundingBox())?.width ?? 0;
+    await slider.click({ position: { x: Math.min(width * fraction, width - 1), y: 22 } });
+  }
+
+  /** Presses the button `name`, and answers the file chooser that it opens with `file`. */
+  async pickFile(name: Name, file: UploadFile) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.press(name)]);
+    await chooser.setFiles(file);
+  }
+
+  /** Scrolls the content under the middle of the screen by `distance` points. */
+  async scrollBy(distance: number) {
+    const { width, height } = this.page.viewportSize()!;
+    await this.page.mouse.move(width / 2, height * 0.7);
+    await this.page.mouse.wheel(0, distance);
+  }
+
+  /** Waits for layout, transitions and images. */
+  async waitUntilSettled() {
+    await this.page.waitForTimeout(SETTLE_DURATION_MS);
+    await this.page.waitForFunction(() =>
+      [...document.images].every(
+        (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
+      ),
+    );
+  }
+}
