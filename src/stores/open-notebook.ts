@@ -8,6 +8,7 @@ import { SCHEMA_VERSION } from '@/database/schema-version';
 import { ignoreFailure } from '@/lib/ignore-failure';
 import type { AppServices } from '@/services/app-services';
 
+import { createBackupActions } from './backup-actions';
 import { createCategoryActions } from './category-actions';
 import { createDialogueActions } from './dialogue-actions';
 import { createFileActions } from './file-actions';
@@ -18,10 +19,12 @@ import type { ActionContext, NotebookState } from './notebook-state';
 import { createProjectActions } from './project-actions';
 import { createReviewActions } from './review-actions';
 import { readSettings, SETTINGS_KEYS } from './settings';
+import { createSettingsActions } from './settings-actions';
 import { createTaskActions } from './task-actions';
 
 function createActions(context: ActionContext) {
   return {
+    ...createBackupActions(context),
     ...createCategoryActions(context),
     ...createDialogueActions(context),
     ...createFileActions(context),
@@ -29,6 +32,7 @@ function createActions(context: ActionContext) {
     ...createMaterialActions(context),
     ...createProjectActions(context),
     ...createReviewActions(context),
+    ...createSettingsActions(context),
     ...createTaskActions(context),
 
     /** Deletes the files that a crash or an earlier share left, except the one at `keepUri`. */
