@@ -37,17 +37,21 @@ export function TextInput({
 }: TextInputProps) {
   const colors = useColors();
   const inputRef = useRef<NativeTextInput>(null);
-  const nativeTextRef = useRef(value);
+  const [nativeText, setNativeText] = useState(value);
   const [mount, setMount] = useState({ key: 0, initialText: value });
+  const [clearCount, setClearCount] = useState(0);
 
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  if (value !== nativeText) {
+    setNativeText(value);
+    if (value === '') setClearCount(clearCount + 1);
+    else setMount({ key: mount.key + 1, initialText: value });
+  }
 
   useLayoutEffect(() => {
-    if (value === nativeTextRef.current) return;
-    nativeTextRef.current = value;
-    if (value === '') inputRef.current?.clear();
-    else setMount(({ key }) => ({ key: key + 1, initialText: value }));
-  }, [value]);
+    if (clearCount > 0) inputRef.current?.clear();
+  }, [clearCount]);
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   // A line height on a single-line input shifts its text off centre on iOS.
   const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
@@ -57,7 +61,7 @@ export function TextInput({
       ref={inputRef}
       defaultValue={mount.initialText}
       onChangeText={(text) => {
-        nativeTextRef.current = text;
+        setNativeText(text);
         onChangeText(text);
       }}
       keyboardAppearance={useThemeScheme()}
