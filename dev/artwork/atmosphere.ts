@@ -39,6 +39,8 @@ interface NoiseOptions {
 /** Draws fractal noise in `color` that fades out at the top and bottom: cloud, fog or ripples. */
 export function drawNoise(bounds: Bounds, color: string, options: NoiseOptions): string {
   const { featureSize, opacity = 1, contrast = 3, seed = 1 } = options;
+  // SVG interpolates colour and alpha separately, so a `transparent` stop would fade through grey.
+  const transparentColor = `rgb(from ${color} r g b / 0)`;
   const id = createId();
   return `
     <filter id="${id}" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
@@ -48,7 +50,7 @@ export function drawNoise(bounds: Bounds, color: string, options: NoiseOptions):
       <feComposite in="SourceGraphic" operator="in"/>
     </filter>
     <g filter="url(#${id})" opacity="${opacity}">
-      ${drawRect(bounds, ['transparent', color, color, 'transparent'])}
+      ${drawRect(bounds, [transparentColor, color, color, transparentColor])}
     </g>`;
 }
 

@@ -1,5 +1,6 @@
 // Renders the app icons and the sample notebook's images. Arguments select the files whose path
-// contains one of them: `npm run artwork -- poster harbour`.
+// contains one of them: `npm run artwork -- poster harbour`. One poster has a Chinese title, which
+// needs a CJK system font.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -11,7 +12,7 @@ import { SAMPLE_ARTWORKS } from './sample-artworks';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const JPEG_QUALITIES = [86, 78, 70, 60, 50, 40];
+const JPEG_QUALITIES = [86, 80, 75, 70, 65, 60, 50, 40];
 const JPEG_MAX_BYTES = 90_000;
 
 /** Maps the `font-family` values of the posters to files in `@expo-google-fonts`. */

@@ -1,55 +1,85 @@
 import type { Artwork } from './artwork';
 import { applyFilmFinish } from './atmosphere';
-import * as cityPosters from './posters/city-posters';
-import * as landscapePosters from './posters/landscape-posters';
+import { drawAftersunPoster } from './posters/aftersun';
+import { drawAmeliePoster } from './posters/amelie';
+import { drawBladeRunnerPoster } from './posters/blade-runner';
+import { drawChungkingExpressPoster } from './posters/chungking-express';
+import { drawDaysOfHeavenPoster } from './posters/days-of-heaven';
+import { drawInTheMoodForLovePoster } from './posters/in-the-mood-for-love';
+import { drawLawrenceOfArabiaPoster } from './posters/lawrence-of-arabia';
+import { drawMoonlightPoster } from './posters/moonlight';
+import { drawParasitePoster } from './posters/parasite';
+import { drawParisTexasPoster } from './posters/paris-texas';
+import { drawPastLivesPoster } from './posters/past-lives';
+import { drawPerfectDaysPoster } from './posters/perfect-days';
+import { drawPortraitOfALadyOnFirePoster } from './posters/portrait-of-a-lady-on-fire';
+import { drawStalkerPoster } from './posters/stalker';
+import { drawTheRedShoesPoster } from './posters/the-red-shoes';
+import { drawTheThirdManPoster } from './posters/the-third-man';
 import type { Markup } from './shapes';
-import * as coasts from './stills/coasts';
-import * as interiors from './stills/interiors';
-import * as landscapes from './stills/landscapes';
-import * as streets from './stills/streets';
+import { drawBeachBonfire } from './stills/beach-bonfire';
+import { drawBlueShore } from './stills/blue-shore';
+import { drawBrickTunnel } from './stills/brick-tunnel';
+import { drawCanopyLight } from './stills/canopy-light';
+import { drawDesertRidge } from './stills/desert-ridge';
+import { drawGreenForecourt } from './stills/green-forecourt';
+import { drawHarbourFog } from './stills/harbour-fog';
+import { drawHilltopBanner } from './stills/hilltop-banner';
+import { drawHotelFacade } from './stills/hotel-facade';
+import { drawLanternOrchard } from './stills/lantern-orchard';
+import { drawMoonlitForest } from './stills/moonlit-forest';
+import { drawNeonAlley } from './stills/neon-alley';
+import { drawNightMarket } from './stills/night-market';
+import { drawOrangeHaze } from './stills/orange-haze';
+import { drawPorchFrame } from './stills/porch-frame';
+import { drawRedCorridor } from './stills/red-corridor';
+import { drawSpiralStairwell } from './stills/spiral-stairwell';
+import { drawVenetianBlinds } from './stills/venetian-blinds';
+import { drawWaterTrain } from './stills/water-train';
+import { drawWheatField } from './stills/wheat-field';
 
 /** By the id of the sample material. */
 const STILL_SCENES = {
-  'harbour-fog': coasts.drawHarbourFog,
-  'water-train': coasts.drawWaterTrain,
-  'blue-shore': coasts.drawBlueShore,
-  'beach-bonfire': coasts.drawBeachBonfire,
-  'red-corridor': interiors.drawRedCorridor,
-  'venetian-blinds': interiors.drawVenetianBlinds,
-  'spiral-stairwell': interiors.drawSpiralStairwell,
-  'brick-tunnel': interiors.drawBrickTunnel,
-  'porch-frame': interiors.drawPorchFrame,
-  'desert-ridge': landscapes.drawDesertRidge,
-  'wheat-field': landscapes.drawWheatField,
-  'hilltop-banner': landscapes.drawHilltopBanner,
-  'moonlit-forest': landscapes.drawMoonlitForest,
-  'canopy-light': landscapes.drawCanopyLight,
-  'lantern-orchard': landscapes.drawLanternOrchard,
-  'neon-alley': streets.drawNeonAlley,
-  'night-market': streets.drawNightMarket,
-  'green-forecourt': streets.drawGreenForecourt,
-  'hotel-facade': streets.drawHotelFacade,
-  'orange-haze': streets.drawOrangeHaze,
+  'harbour-fog': drawHarbourFog,
+  'water-train': drawWaterTrain,
+  'blue-shore': drawBlueShore,
+  'beach-bonfire': drawBeachBonfire,
+  'red-corridor': drawRedCorridor,
+  'venetian-blinds': drawVenetianBlinds,
+  'spiral-stairwell': drawSpiralStairwell,
+  'brick-tunnel': drawBrickTunnel,
+  'porch-frame': drawPorchFrame,
+  'desert-ridge': drawDesertRidge,
+  'wheat-field': drawWheatField,
+  'hilltop-banner': drawHilltopBanner,
+  'moonlit-forest': drawMoonlitForest,
+  'canopy-light': drawCanopyLight,
+  'lantern-orchard': drawLanternOrchard,
+  'neon-alley': drawNeonAlley,
+  'night-market': drawNightMarket,
+  'green-forecourt': drawGreenForecourt,
+  'hotel-facade': drawHotelFacade,
+  'orange-haze': drawOrangeHaze,
 };
 
 /** By the id of the sample film. */
 const POSTER_SCENES = {
-  'in-the-mood-for-love': cityPosters.drawInTheMoodForLovePoster,
-  'chungking-express': cityPosters.drawChungkingExpressPoster,
-  'the-third-man': cityPosters.drawTheThirdManPoster,
-  amelie: cityPosters.drawAmeliePoster,
-  'blade-runner': cityPosters.drawBladeRunnerPoster,
-  parasite: cityPosters.drawParasitePoster,
-  'past-lives': cityPosters.drawPastLivesPoster,
-  'the-red-shoes': cityPosters.drawTheRedShoesPoster,
-  'perfect-days': landscapePosters.drawPerfectDaysPoster,
-  'paris-texas': landscapePosters.drawParisTexasPoster,
-  'portrait-of-a-lady-on-fire': landscapePosters.drawPortraitOfALadyOnFirePoster,
-  aftersun: landscapePosters.drawAftersunPoster,
-  'days-of-heaven': landscapePosters.drawDaysOfHeavenPoster,
-  moonlight: landscapePosters.drawMoonlightPoster,
-  'lawrence-of-arabia': landscapePosters.drawLawrenceOfArabiaPoster,
-  stalker: landscapePosters.drawStalkerPoster,
+  'in-the-mood-for-love': drawInTheMoodForLovePoster,
+  'chungking-express': drawChungkingExpressPoster,
+  'the-third-man': drawTheThirdManPoster,
+  amelie: drawAmeliePoster,
+  'blade-runner': drawBladeRunnerPoster,
+  parasite: drawParasitePoster,
+  'past-lives': drawPastLivesPoster,
+  'the-red-shoes': drawTheRedShoesPoster,
+  'perfect-days': drawPerfectDaysPoster,
+  'paris-texas': drawParisTexasPoster,
+  'portrait-of-a-lady-on-fire': drawPortraitOfALadyOnFirePoster,
+  aftersun: drawAftersunPoster,
+  'days-of-heaven': drawDaysOfHeavenPoster,
+  moonlight: drawMoonlightPoster,
+  'lawrence-of-arabia': drawLawrenceOfArabiaPoster,
+  stalker: drawStalkerPoster,
 };
 
 function createArtworks(

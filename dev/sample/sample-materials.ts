@@ -116,8 +116,8 @@ export const SAMPLE_MATERIALS: Record<string, SampleMaterial> = {
     title: 'The city smears, they stay',
     categoryId: 'colour',
     source: ['chungking-express', '00:56:03'],
-    shotType: 'Medium',
-    addedDaysAgo: 41,
+    shotType: 'Two shot',
+addedDaysAgo: 41,
     note: 'A slow shutter melts the crowd into colour while the actors hold still. Loneliness, done in the camera.',
   },
   'blue-shore': {
