@@ -117,7 +117,7 @@ export const SAMPLE_MATERIALS: Record<string, SampleMaterial> = {
     categoryId: 'colour',
     source: ['chungking-express', '00:56:03'],
     shotType: 'Two shot',
-addedDaysAgo: 41,
+    addedDaysAgo: 41,
     note: 'A slow shutter melts the crowd into colour while the actors hold still. Loneliness, done in the camera.',
   },
   'blue-shore': {

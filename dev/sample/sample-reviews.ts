@@ -49,6 +49,10 @@ The first day is a lesson in how to watch the others. Once we know the order of 
 
 It would be easy to take this for an advertisement for the simple life, and for an hour I did. The toilets are suspiciously beautiful, and nobody ever leaves them in a truly bad state. Then his sister steps out of a chauffeured car, asks one question about his job and mentions their father. We are told nothing more. It is enough to turn the routine from a gift into **something he built**, plank by plank, over a hole.
 
+## Sound
+
+The songs are old and famous, and in another film they would be a lazy way to borrow feeling. Here they have a source and a cost. They play only as long as the journey lasts, on tapes that he could sell for a month’s wages and will not. When somebody else in the van likes one, he looks as exposed as if they had read his diary. For a man who barely speaks, choosing the morning’s cassette is the nearest thing to saying how he is.
+
 ## The face
 
 Kōji Yakusho has very few lines, and plays the part mostly by paying attention. He looks at a tree the way other actors look at a co-star. So the last shot, which simply stays on him as he drives, feels like the first time that he has been looked at in return. He smiles, the smile gives way, he gets it back. It is not happiness or grief but the *work* of keeping one ahead of the other, and he will be up tomorrow to do it again.`,
@@ -66,6 +70,14 @@ Kōji Yakusho has very few lines, and plays the part mostly by paying attention.
 Travis is put back together in the order that a child learns things. He walks, then eats, then speaks, then studies how a father ought to dress. Each stage has less room than the last: the desert, a house above an airport, the cab of a pickup and finally a booth hardly wider than his chair. The smaller the space, the more he is able to say in it.
 
 What he says is a story about “these people”, told in the third person with his back turned. The staging is the confession. He has understood that looking at Jane was the way he hurt her, so the one decent thing he can do is **give up the view**. Wenders stays on her face while she slowly recognises her own life.
+
+Then she answers, and the film is generous enough to give her a speech of her own. He has to turn the lamp on his face before she can see him, and when he does she vanishes from his side of the glass. Only one of them can be visible at a time. I do not know a plainer picture of a marriage.
+
+## The home movie
+
+Halfway through, the family sits down to watch a reel of Super 8 from a day at the coast. It is our first sight of Jane, and it is a trap, because home movies only ever record the good afternoons. Travis can hardly look. The boy watches the fish tank, then the screen, then his father, and works out from that face what he has not been told. By bedtime he has two men to call Dad.
+
+The reel matters because it is all the evidence we get. For the next hour we want these people back together on the strength of a few minutes of sunlight. When the real history arrives, with its drink and its jealousy, we find that we have been doing what Travis did: loving a picture, and expecting a person to live in it.
 
 ## Colour
 
