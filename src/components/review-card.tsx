@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+
+import { formatLastEdited } from '@/domain/dates';
+import type { Film } from '@/domain/film';
+import { REVIEW_STATUS_LABELS, type ReviewStatus, type ReviewSummary } from '@/domain/review';
+import { formatCount, joinDetails } from '@/domain/text';
+
+import { Poster } from './poster/poster';
+import { Badge, type Tone } from './ui/badge';
+import { TouchableCard } from './ui/card';
+import { Text } from './ui/text';
+
+const STATUS_TONES: Record<ReviewStatus, Tone> = { draft: 'accent', finished: 'success' };
+const MENU_ACTIONS = [{ name: 'longpress', label: 'Review options' }];
+const CLOCK_INTERVAL_MS = 60_000;
+
+function subscribeToClock(onChange: () => void) {
+  const interval = setInterval(onChange, CLOCK_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
+interface ReviewCardProps {
+  review: ReviewSummary;
+  /** The linked film. The list resolves it, so that no card searches the collection. */
+  film?: Film;
+  /** Shows only the title and one line of details. */
+  isCompact?: boolean;
+  onOpenMenu?: (review: ReviewSummary) => void;
+}
+
+/** A review in a list. Pressing it opens the writer. */
+export const ReviewCard = memo(function ReviewCard({
+  review,
+  film,
+  isCompact = false,
+  onOpenMenu,
+}: ReviewCardProps) {
+  const navigation = useNavigation();
+  const lastEdited = useSyncExternalStore(subscribeToClock, () =>
+    formatLastEdited(review.updatedAt),
+  );
+  const statusLabel = REVIEW_STATUS_LABELS[review.status];
+  const details = joinDetails([formatCount(review.wordCount, 'word'), lastEdited]);
+  const label = [review.title, film?.title, statusLabel, details].filter(Boolean).join(', ');
+  const openWriter = () => navigation.navigate('ReviewWriter', { reviewId: review.id });
+  const openMenu = onOpenMenu && (() => onOpenMenu(review));
+
+  if (isCompact) {
+    return (
+      <TouchableCard aria-label={label} className="gap-0.5 py-3" onPress={openWriter}>
+        <Text variant="subheading" numberOfLines={2}>
+          {review.title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails([statusLabel, details])}
+        </Text>
+      </TouchableCard>
+    );
+  }
+
+  return (
+    <TouchableCard
+      aria-label={label}
+      accessibilityActions={openMenu && MENU_ACTIONS}
+      className="gap-2.5 py-3.5"
+      onAccessibilityAction={openMenu}
+      onLongPress={openMenu}
+      onPress={openWriter}
+    >
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-1">
+          {film && (
+            <Text variant="overline" color="textMuted" numberOfLines={1}>
+              {film.title}
+            </Text>
+          )}
+          <Text variant="subheading" numberOfLines={2}>
+            {review.title}
+          </Text>
+          {review.excerpt !== '' && (
+            <Text variant="excerpt" color="textMuted" numberOfLines={2}>
+              {review.excerpt}
+            </Text>
+          )}
+        </View>
+        {film && <Poster film={film} width={48} />}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Badge label={statusLabel} tone={STATUS_TONES[review.status]} />
+        <Text variant="caption" color="textMuted">
+          {details}
+        </Text>
+      </View>
+    </TouchableCard>
+  );
+});
