@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { appendTags, hasTagSeparator, parseTagInput } from '@/domain/tags';
+import { includesName } from '@/domain/text';
+import { useSearch } from '@/hooks/use-search';
+import { mergeClassNames } from '@/lib/class-names';
+
+import { Chip } from './ui/chip';
+import { Field } from './ui/field';
+import { Icon } from './ui/icon';
+import { Text } from './ui/text';
+import { TextInput } from './ui/text-input';
+import { Touchable } from './ui/touchable';
+
+const SUGGESTION_MAX_COUNT = 10;
+
+interface TagsFieldProps {
+  tags: string[];
+  suggestions: string[];
+  /**
+   * Receives a valid list on every edit, and must update `tags` synchronously. The list includes
+   * the tag that is still being typed, because tapping Save does not blur the input on a phone.
+   */
+  onChange: (tags: string[]) => void;
+  /** Reports whether the input holds text that exceeds a limit, which `onChange` leaves out. */
+  onInvalidChange?: (isInvalid: boolean) => void;
+}
+
+interface TagDraft {
+  text: string;
+  /** The entries of `tags` that come from `text`, and so have no chip yet. */
+  pendingTags: string[];
+  error?: string;
+}
+
+function useTagDraft({ tags, onChange, onInvalidChange }: Omit<TagsFieldProps, 'suggestions'>) {
+  const [draft, setDraft] = useState<TagDraft>({ text: '', pendingTags: [] });
+  const confirmedTags = tags.filter((tag) => !draft.pendingTags.includes(tag));
+
+  function updateTags(nextConfirmedTags: string[], text: string) {
+    const { tags: nextTags, error } = appendTags(nextConfirmedTags, parseTagInput(text));
+    setDraft({ text, pendingTags: nextTags.slice(nextConfirmedTags.length), error });
+    onChange(nextTags);
+    onInvalidChange?.(error !== undefined);
+  }
+
+  /** Turns `names` into chips. Those that exceed a limit stay in the input. */
+  function confirmTags(names: string[]) {
+    const { tags: nextTags, rejectedNames } = appendTags(confirmedTags, names);
+    updateTags(nextTags, rejectedNames.join(', '));
+  }
+
+  function changeText(text: string) {
+    // A list in the input that was already rejected is being corrected, so it waits for return.
+    if (hasTagSeparator(text) && !hasTagSeparator(draft.text)) confirmTags(parseTagInput(text));
+    else updateTags(confirmedTags, text);
+  }
+
+  function removeTag(removedTag: string) {
+    const remainingTags = confirmedTags.filter((tag) => tag !== removedTag);
+    updateTags(remainingTags, draft.text);
+  }
+
+  return { draft, confirmedTags, confirmTags, changeText, removeTag };
+}
+
+function getTagSearchText(tag: string): string {
+  return tag;
+}
+
+function RemovableTag({ tag, onRemove }: { tag: string; onRemove: () => void }) {
+  return (
+    <Touchable
+      aria-label={`Remove tag ${tag}`}
+      haptic="selection"
+      className="min-h-11 max-w-full justify-center py-1"
+      onPress={onRemove}
+    >
+      <View className="min-h-8 flex-row items-center gap-1 rounded-full bg-accentTint pl-3 pr-2">
+        <Text variant="label" color="accent" numberOfLines={1} className="shrink">
+          #{tag}
+        </Text>
+        <Icon name="close" size={15} color="accent" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Edits a list of tags: a comma or the return key adds one, and tapping one removes it. */
+export function TagsField({ suggestions, ...props }: TagsFieldProps) {
+  const { draft, confirmedTags, confirmTags, changeText, removeTag } = useTagDraft(props);
+  const [isFocused, setIsFocused] = useState(false);
+  const visibleSuggestions = useSearch(
+    suggestions,
+    getTagSearchText,
+    parseTagInput(draft.text).join(' '),
+  )
+    .slice(0, SUGGESTION_MAX_COUNT + confirmedTags.length)
+    .filter((tag) => !includesName(confirmedTags, tag))
+    .slice(0, SUGGESTION_MAX_COUNT);
+
+  return (
+    <View className="gap-1">
+      <Field label="Tags" error={draft.error}>
+        <View
+          className={mergeClassNames(
+            'flex-row flex-wrap items-center gap-x-1.5 rounded-control border border-border bg-surface px-2 py-px',
+            isFocused && 'border-accent',
+            draft.error !== undefined && 'border-danger',
+          )}
+        >
+          {confirmedTags.map((tag) => (
+            <RemovableTag key={tag} tag={tag} onRemove={() => removeTag(tag)} />
+          ))}
+          <TextInput
+            aria-label="Tags"
+            placeholder="Add a tag"
+            value={draft.text}
+            onChangeText={changeText}
+            onSubmitEditing={() => confirmTags(parseTagInput(draft.text))}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            submitBehavior={draft.text === '' ? 'blurAndSubmit' : 'submit'}
+            returnKeyType="done"
+            autoCapitalize="none"
+            className="min-h-11 w-24 grow px-1.5 py-2"
+          />
+        </View>
+      </Field>
+      {visibleSuggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-1.5"
+        >
+          {visibleSuggestions.map((tag) => (
+            <Chip
+              key={tag}
+              icon="add"
+              label={tag}
+              aria-label={`Add tag ${tag}`}
+              onPress={() => confirmTags([tag])}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
