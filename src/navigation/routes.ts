@@ -31,7 +31,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   FilmDetail: { filmId: string };
   FilmEditor: { filmId?: string } | undefined;
-  MaterialViewer: { materialId: string; filter: MaterialFilter };
+  /** `query` is the search text of the list that opens the viewer. */
+  MaterialViewer: { materialId: string; filter: MaterialFilter; query?: string };
   /** `imageUri` is a temporary file from `useImagePicker`. */
   MaterialEditor:
     { materialId: string } | { imageUri: string; filmId?: string; categoryId?: string };

@@ -1,10 +1,117 @@
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
-export function MaterialsScreen() {
+import { useImagePicker } from '@/components/image-picking/use-image-picker';
+import { EmptyState, NoMatchesState } from '@/components/ui/empty-state';
+import { FilterChips } from '@/components/ui/filter-chips';
+import { List } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { TextButton } from '@/components/ui/text-button';
+import { SCREEN_MARGIN } from '@/constants/tokens';
+import type { Material } from '@/domain/material';
+import type { TabScreenProps } from '@/navigation/routes';
+import { useNotebook } from '@/stores/notebook-context';
+
+import { MaterialTile, TILE_PADDING } from './material-tile';
+import { MaterialsHeader } from './materials-header';
+import { useDeleteMaterial } from './use-delete-material';
+import { useMaterialList } from './use-material-list';
+
+const GRID_STYLE = { paddingHorizontal: SCREEN_MARGIN - TILE_PADDING };
+
+export function MaterialsScreen({ navigation, route }: TabScreenProps<'Materials'>) {
+  const materialCount = useNotebook((state) => state.materials.length);
+  const { filter, updateFilter, clearFilter, category, categoryOptions, materials, getFilmTitle } =
+    useMaterialList(route.params);
+  const { categoryId, query } = filter;
+  const pickImage = useImagePicker();
+  const deleteMaterial = useDeleteMaterial();
+
+  const openViewer = useCallback(
+    ({ id }: Material) => {
+      Keyboard.dismiss();
+      navigation.navigate('MaterialViewer', { materialId: id, filter: { categoryId }, query });
+    },
+    [navigation, categoryId, query],
+  );
+  const openEditor = useCallback(
+    ({ id }: Material) => navigation.navigate('MaterialEditor', { materialId: id }),
+    [navigation],
+  );
+
+  async function addMaterial() {
+    const imageUri = await pickImage();
+    if (imageUri === null) return;
+    // A search would hide the new material.
+    updateFilter({ query: '', isSearchOpen: false });
+    navigation.navigate('MaterialEditor', { imageUri, categoryId: category?.id });
+  }
+
+  const addAction = { label: 'Add a still', onPress: () => void addMaterial() };
+
+  function renderContent() {
+    if (materialCount === 0) {
+      return (
+        <EmptyState
+          icon="image"
+          title="Collect the shots you love"
+          message="Save a still, note why it works, and find it again by category."
+          action={addAction}
+        />
+      );
+    }
+    if (materials.length === 0 && category && query.trim() === '') {
+      return (
+        <EmptyState
+          icon="category"
+          title={`Nothing in “${category.name}” yet`}
+          message="Add a still here, or edit one that you already have and choose this category."
+          action={addAction}
+        >
+          <TextButton label="Clear filters" onPress={clearFilter} />
+        </EmptyState>
+      );
+    }
+    if (materials.length === 0) {
+      return <NoMatchesState title="No materials match" onClear={clearFilter} />;
+    }
+    return (
+      <List
+        data={materials}
+        numColumns={2}
+        scrollResetKey={`${categoryId}:${query}`}
+        contentContainerStyle={GRID_STYLE}
+        renderItem={({ item }) => (
+          <MaterialTile
+            material={item}
+            filmTitle={getFilmTitle(item)}
+            onOpen={openViewer}
+            onEdit={openEditor}
+            onDelete={deleteMaterial}
+          />
+        )}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader overline="Movie Notes" title="Materials" />
+      <MaterialsHeader
+        materialCount={materialCount}
+        query={query}
+        isSearchOpen={filter.isSearchOpen}
+        onSearchChange={updateFilter}
+        onAdd={addAction.onPress}
+      />
+      {materialCount > 0 && (
+        <FilterChips
+          label="Category"
+          options={categoryOptions}
+          value={categoryId}
+          onChange={(value) => updateFilter({ categoryId: value })}
+        />
+      )}
+      {renderContent()}
     </Screen>
   );
 }

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { StoredPicture } from '@/components/stored-picture';
+import { Perforations } from '@/components/ui/perforations';
+import type { Material } from '@/domain/material';
+
+import { calculateFrame, type Size, STRIP_EDGE_HEIGHT } from './frame-geometry';
+import { MaterialDetails } from './material-details';
+import { useZoom } from './use-zoom';
+import { MissingPicture } from '../missing-picture';
+
+/** Used until the image has loaded, and for a missing file. */
+const DEFAULT_ASPECT_RATIO = 16 / 9;
+
+interface MaterialPageProps {
+  material: Material;
+  page: Size;
+  isCurrent: boolean;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+}
+
+/** One material: its image in a film strip, over its details. A zoomed image takes the whole page. */
+export function MaterialPage({
+  material,
+  page,
+  isCurrent,
+  isZoomed,
+  onZoomChange,
+}: MaterialPageProps) {
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const frame = calculateFrame(page, aspectRatio ?? DEFAULT_ASPECT_RATIO);
+  const { gesture, imageStyle, detailsStyle } = useZoom({
+    frame,
+    page,
+    isEnabled: isCurrent && aspectRatio !== null,
+    isZoomed,
+    onZoomChange,
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="flex-1 overflow-hidden">
+        <Animated.View
+          aria-hidden={isZoomed}
+          style={[{ flex: 1, pointerEvents: isZoomed ? 'none' : 'auto' }, detailsStyle]}
+        >
+          <View className="bg-background" style={{ marginTop: frame.top - STRIP_EDGE_HEIGHT }}>
+            <Perforations />
+            <View style={{ height: frame.height }} />
+            <Perforations />
+          </View>
+          <MaterialDetails material={material} isInteractive={isCurrent && !isZoomed} />
+        </Animated.View>
+        <Animated.View
+          style={[{ position: 'absolute', pointerEvents: 'none', ...frame }, imageStyle]}
+        >
+          <View
+            accessible={aspectRatio !== null}
+            role="img"
+            aria-label={material.title}
+            className="flex-1"
+          >
+            <StoredPicture
+              fileName={material.imageUri}
+              contentFit="contain"
+              // Only a zoomed image is decoded at full resolution, which bounds memory while paging.
+              allowDownscaling={!isZoomed}
+              className="flex-1 bg-surface"
+              fallback={<MissingPicture hint="Edit the material to choose another one." />}
+              onLoad={({ source: { width, height } }) => {
+                if (width > 0 && height > 0) setAspectRatio(width / height);
+              }}
+            />
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
