@@ -22,10 +22,11 @@ const KIND_TONES: Record<DialogueKind, Tone> = {
 const VISIBLE_TEXT_LINE_COUNT = 6;
 const MENU_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
 
-/** Returns a function that opens the dialogue editor on top of the current screen. */
-export function useDialogueEditorOpener() {
+/** Returns a function that opens the editor of `lineId` on top of the current screen. */
+function useDialogueEditorOpener() {
   const navigation = useNavigation();
-  return (params: StackParams['DialogueEditor']) => {
+  return (lineId: string) => {
+    const params: StackParams['DialogueEditor'] = { lineId };
     // `navigate` would reuse an editor that is already open. `push` does not, so the focus check
     // drops the second tap of a double tap.
     if (navigation.isFocused()) navigation.dispatch(StackActions.push('DialogueEditor', params));
@@ -77,6 +78,8 @@ function useLinkLabels(line: DialogueLine) {
 
 interface DialogueLineCardProps {
   line: DialogueLine;
+  /** For a card that is listed under its parent. */
+  isParentHidden?: boolean;
   /** Must be a stable function. */
   onLongPress?: (line: DialogueLine) => void;
 }
@@ -84,6 +87,7 @@ interface DialogueLineCardProps {
 /** A line set like a screenplay, with its kind and links. Pressing it opens the editor. */
 export const DialogueLineCard = memo(function DialogueLineCard({
   line,
+  isParentHidden = false,
   onLongPress,
 }: DialogueLineCardProps) {
   const openEditor = useDialogueEditorOpener();
@@ -98,7 +102,7 @@ export const DialogueLineCard = memo(function DialogueLineCard({
       accessibilityActions={showMenu && MENU_ACTIONS}
       onAccessibilityAction={showMenu}
       className="gap-2.5 p-3.5"
-      onPress={() => openEditor({ lineId: line.id })}
+      onPress={() => openEditor(line.id)}
       onLongPress={showMenu}
     >
       <View className="flex-row items-center gap-3">
@@ -113,7 +117,7 @@ export const DialogueLineCard = memo(function DialogueLineCard({
           {detailsLabel}
         </Text>
       )}
-      {parentLabel !== undefined && (
+      {parentLabel !== undefined && !isParentHidden && (
         <View className="flex-row items-center gap-2 border-t border-border pt-2.5">
           <Icon name="rewrite" size={15} color="textMuted" />
           <Text variant="caption" color="textMuted" numberOfLines={1} className="flex-1">

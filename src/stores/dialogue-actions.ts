@@ -6,13 +6,14 @@ import {
 import { dialogueLines } from '@/database/tables';
 import { removeById, replaceById, upsertById } from '@/domain/collections';
 import { type DialogueLineFields, dialogueLineSchema } from '@/domain/dialogue-line';
+import { collectSubtreeIds } from '@/domain/dialogue-links';
 
 import type { ActionContext } from './notebook-state';
 import { createRecordMetadata, listLinkedIds } from './record-metadata';
 
 export function createDialogueActions({ database, services, store, runExclusive }: ActionContext) {
   return {
-    /** Updates `lineId`, or creates a line when it is null. */
+    /** Updates `lineId`, or creates a line when it is null. Rejects a parent that forms a cycle. */
     saveDialogueLine: (lineId: string | null, fields: DialogueLineFields) =>
       runExclusive(async (state) => {
         const line = dialogueLineSchema.parse({
@@ -20,6 +21,9 @@ export function createDialogueActions({ database, services, store, runExclusive 
           ...createRecordMetadata(state.dialogueLines, lineId, services.createId),
           parentId: fields.kind === 'rewrite' ? fields.parentId : null,
         });
+        if (line.parentId && collectSubtreeIds(state.dialogueLines, line.id).has(line.parentId)) {
+          throw new Error(`parentId ${line.parentId} is line ${line.id} or one of its descendants`);
+        }
         await database.run((client) => upsertRecord(client, dialogueLines, line));
         store.setState({ dialogueLines: upsertById(state.dialogueLines, line) });
         return line;

@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+
+import { useOverlay } from '@/components/overlay/use-overlay';
+import { listRewrites } from '@/domain/dialogue-links';
+import { formatCount } from '@/domain/text';
+import { useActions, useNotebookReader } from '@/stores/notebook-context';
+
+function describeDeletion(rewriteCount: number): string {
+  if (rewriteCount === 0) return 'This can’t be undone.';
+  const rewrites = formatCount(rewriteCount, 'rewrite');
+  return `Its ${rewrites} will be kept, but no longer linked to it. This can’t be undone.`;
+}
+
+/** Returns a stable function that asks, deletes `lineId`, and resolves to whether it was deleted. */
+export function useLineDeletion() {
+  const readNotebook = useNotebookReader();
+  const { deleteDialogueLine } = useActions();
+  const { confirm, reportFailure } = useOverlay();
+
+  return useCallback(
+    async (lineId: string): Promise<boolean> => {
+      const isConfirmed = await confirm({
+        icon: 'delete',
+        title: 'Delete this line?',
+        message: describeDeletion(listRewrites(readNotebook().dialogueLines, lineId).length),
+        confirmLabel: 'Delete line',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      return reportFailure(deleteDialogueLine(lineId), 'Couldn’t delete the line. Try again.');
+    },
+    [confirm, deleteDialogueLine, readNotebook, reportFailure],
+  );
+}
