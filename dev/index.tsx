@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/multiline-input.css';
 
 import { registerRootComponent } from 'expo';
 
