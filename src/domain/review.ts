@@ -8,6 +8,7 @@ import {
   tagsSchema,
   updatedRecordShape,
 } from './field-schemas';
+import type { Film } from './film';
 import { isWithinLength, removeNullCharacters } from './text';
 import { countWords } from './word-count';
 
@@ -20,6 +21,8 @@ export const REVIEW_STATUS_LABELS: Record<ReviewStatus, string> = {
 };
 
 export const REVIEW_BODY_MAX_LENGTH = 100_000;
+export const UNTITLED_REVIEW_TITLE = 'Untitled review';
+export const REVIEW_OUTLINE = '## Narrative structure\n\n\n## Colour\n';
 const EXCERPT_SOURCE_LENGTH = 2_000;
 const EXCERPT_MAX_LENGTH = 160;
 
@@ -64,4 +67,28 @@ function createExcerpt(body: string): string {
 
 export function summarizeReview({ body, ...review }: Review): ReviewSummary {
   return { ...review, wordCount: countWords(body), excerpt: createExcerpt(body) };
+}
+
+/** Returns `typedTitle` on one line. A paste can bring line breaks into the title input. */
+export function normalizeReviewTitle(typedTitle: string): string {
+  return removeNullCharacters(typedTitle)
+    .replace(/[\r\n]+/g, ' ')
+    .trim();
+}
+
+/** Returns why `typedTitle` cannot be saved. A blank one can, as `UNTITLED_REVIEW_TITLE`. */
+export function getReviewTitleError(typedTitle: string): string | undefined {
+  const title = normalizeReviewTitle(typedTitle) || UNTITLED_REVIEW_TITLE;
+  return reviewFieldsSchema.shape.title.safeParse(title).error?.issues[0]?.message;
+}
+
+/** Returns the plain text that "Share as text" sends. The body keeps its Markdown. */
+export function formatReviewText(
+  { title, body, tags }: Pick<ReviewFields, 'title' | 'body' | 'tags'>,
+  film: Pick<Film, 'title' | 'year'> | undefined,
+): string {
+  const filmLine = film && (film.year === null ? film.title : `${film.title} (${film.year})`);
+  const heading = filmLine ? `${title}\n${filmLine}` : title;
+  const tagLine = tags.length > 0 && `Tags: ${tags.join(', ')}`;
+  return `${[heading, body.trim(), tagLine].filter(Boolean).join('\n\n')}\n`;
 }

@@ -1,0 +1,167 @@
+/** A range of UTF-16 code units. A cursor has `start === end`. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface EditorState {
+  text: string;
+  selection: TextRange;
+}
+
+export type LineMarker = '# ' | '## ' | '> ';
+export type InlineMarker = '**' | '*';
+
+interface Replacement extends TextRange {
+  text: string;
+  /** A cursor at `start` stays before `text`. By default it moves after it. */
+  isAfterCursor?: boolean;
+}
+
+interface Line {
+  start: number;
+  text: string;
+}
+
+const LINE_MARKER_PATTERN = /^(?:#{1,6} |> ?)/;
+const BLOCK_PREFIX_PATTERN = /^[ \t]*(?:#{1,6} |> ?|[-*+] |\d+[.)] )*/;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}'’-]+/gu;
+
+/** Applies non-overlapping `replacements` and keeps the selection on the same characters. */
+function applyReplacements(state: EditorState, replacements: Replacement[]): EditorState {
+  const ordered = [...replacements].sort((a, b) => a.start - b.start || a.end - b.end);
+
+  function mapIndex(index: number): number {
+    return ordered.reduce((mappedIndex, { start, end, text, isAfterCursor }) => {
+      if (index < start || (index === start && isAfterCursor)) return mappedIndex;
+      return mappedIndex + text.length - (Math.min(index, end) - start);
+    }, index);
+  }
+
+  const parts = ordered.map(
+    ({ start, text }, index) => state.text.slice(ordered[index - 1]?.end ?? 0, start) + text,
+  );
+  return {
+    text: parts.join('') + state.text.slice(ordered.at(-1)?.end ?? 0),
+    selection: { start: mapIndex(state.selection.start), end: mapIndex(state.selection.end) },
+  };
+}
+
+/** Returns the cursor's line, or the non-blank lines that the selection touches. */
+function listSelectedLines({ text, selection }: EditorState): Line[] {
+  let start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
+  const lines: Line[] = [];
+  do {
+    const lineBreakIndex = text.indexOf('\n', start);
+    const end = lineBreakIndex === -1 ? text.length : lineBreakIndex;
+    lines.push({ start, text: text.slice(start, end) });
+    start = end + 1;
+  } while (start < selection.end);
+  return lines.length === 1 ? lines : lines.filter((line) => line.text.trim() !== '');
+}
+
+/** Removes `marker` when every selected line has it. Otherwise it replaces each line's marker. */
+export function toggleLineMarker(state: EditorState, marker: LineMarker): EditorState {
+  const lines = listSelectedLines(state);
+  const isApplied = lines.every((line) => line.text.startsWith(marker));
+  return applyReplacements(
+    state,
+    lines.map(({ start, text }) => ({
+      start,
+      end: start + (LINE_MARKER_PATTERN.exec(text)?.[0].length ?? 0),
+      text: isApplied ? '' : marker,
+    })),
+  );
+}
+
+function listMatchRanges(line: Line, pattern: RegExp): TextRange[] {
+  return Array.from(line.text.matchAll(pattern), ({ 0: match, index }) => ({
+    start: line.start + index,
+    end: line.start + index + match.length,
+  }));
+}
+
+function containsRange(outer: TextRange, inner: TextRange): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+function removeBlockPrefix({ start, text }: Line): Line {
+  const prefixLength = BLOCK_PREFIX_PATTERN.exec(text)?.[0].length ?? 0;
+  return { start: start + prefixLength, text: text.slice(prefixLength) };
+}
+
+/** Returns the selected part of `line` without outer spaces, or the word at the cursor. */
+function findTarget(line: Line, selection: TextRange): TextRange {
+  const start = Math.max(selection.start, line.start);
+  if (selection.start === selection.end) {
+    const cursor = { start, end: start };
+    const words = listMatchRanges(line, WORD_PATTERN);
+    return words.find((word) => containsRange(word, cursor)) ?? cursor;
+  }
+  const text = line.text.slice(start - line.start, Math.max(0, selection.end - line.start));
+  const trimmedStart = start + text.length - text.trimStart().length;
+  return { start: trimmedStart, end: trimmedStart + text.trim().length };
+}
+
+/** Returns the ranges of `line` that `marker` encloses, markers included. */
+function listMarkedSpans(line: Line, marker: InlineMarker, cursorIndex: number): TextRange[] {
+  const getCharacter = (index: number) => line.text[index - line.start];
+  const runs = listMatchRanges(line, /\*+/g)
+    // A run around the cursor is an empty pair, such as "**|**".
+    .flatMap((run) =>
+      run.start + run.end === 2 * cursorIndex
+        ? [
+            { start: run.start, end: cursorIndex },
+            { start: cursorIndex, end: run.end },
+          ]
+        : [run],
+    )
+    .filter(({ start, end }) => getCharacter(start - 1) !== ' ' || getCharacter(end) !== ' ')
+    // Three asterisks are both bold and italic.
+    .filter(({ start, end }) => end - start === marker.length || end - start === 3);
+  return runs.flatMap((closingRun, index) => {
+    const openingRun = index % 2 === 1 ? runs[index - 1] : undefined;
+    return openingRun ? [{ start: openingRun.start, end: closingRun.end }] : [];
+  });
+}
+
+function createUnwrap({ start, end }: TextRange, marker: InlineMarker): Replacement[] {
+  return [
+    { start, end: start + marker.length, text: '' },
+    { start: end - marker.length, end, text: '' },
+  ];
+}
+
+/** Encloses `target` in `marker`, merging it with the `spans` that it overlaps. */
+function createWrap(target: TextRange, spans: TextRange[], marker: InlineMarker): Replacement[] {
+  const overlapping = spans.filter(({ start, end }) => start < target.end && target.start < end);
+  const start = Math.min(target.start, overlapping[0]?.start ?? Infinity);
+  const end = Math.max(target.end, overlapping.at(-1)?.end ?? 0);
+  return [
+    { start, end: start, text: marker },
+    ...overlapping.flatMap((span) => createUnwrap(span, marker)),
+    { start: end, end, text: marker, isAfterCursor: true },
+  ];
+}
+
+/**
+ * Toggles `marker` around the selection, or around the word at the cursor. Between words it inserts
+ * an empty pair. Each line is marked separately, because emphasis cannot span paragraphs.
+ */
+export function toggleInlineMarker(state: EditorState, marker: InlineMarker): EditorState {
+  const lines = listSelectedLines(state)
+    .map(removeBlockPrefix)
+    .map((line) => {
+      const target = findTarget(line, state.selection);
+      const spans = listMarkedSpans(line, marker, state.selection.start);
+      return { target, spans, enclosingSpan: spans.find((span) => containsRange(span, target)) };
+    });
+  const isApplied = lines.every(({ enclosingSpan }) => enclosingSpan);
+  return applyReplacements(
+    state,
+    lines.flatMap(({ target, spans, enclosingSpan }) => {
+      if (!enclosingSpan) return createWrap(target, spans, marker);
+      return isApplied ? createUnwrap(enclosingSpan, marker) : [];
+    }),
+  );
+}

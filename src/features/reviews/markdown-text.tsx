@@ -1,0 +1,135 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Markdown, {
+  type ASTNode,
+  AstRenderer,
+  MarkdownIt,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
+
+import { Text } from '@/components/ui/text';
+import { FONT_FAMILIES, type TextVariant } from '@/constants/tokens';
+import { hasExcessiveMarkup } from '@/domain/markdown-blocks';
+
+// Syntax whose rule is disabled is shown as typed, and so is HTML.
+const markdownParser = MarkdownIt({ html: false, typographer: false }).disable([
+  // These would fetch an image or open a link.
+  ...['image', 'link', 'autolink', 'reference'],
+  // These would reinterpret ordinary prose, such as an indented paragraph.
+  ...['code', 'fence', 'backticks', 'table', 'lheading', 'entity'],
+]);
+
+const HEADING_VARIANTS: Record<string, TextVariant> = {
+  heading1: 'headline',
+  heading2: 'heading',
+  heading3: 'subheading',
+  heading4: 'subheading',
+  heading5: 'subheading',
+  heading6: 'subheading',
+};
+
+function hasAncestor(ancestors: ASTNode[], type: string): boolean {
+  return ancestors.some((ancestor) => ancestor.type === type);
+}
+
+function getTextVariant(ancestors: ASTNode[]): TextVariant {
+  return ancestors.map(({ type }) => HEADING_VARIANTS[type]).find(Boolean) ?? 'prose';
+}
+
+/** Each face is a family of its own. No bold italic is bundled, so bold takes precedence. */
+function getProseFontFamily(ancestors: ASTNode[]): string {
+  if (hasAncestor(ancestors, 'strong')) return FONT_FAMILIES.serifBold;
+  // Emphasis inside a quotation, which is italic, is set upright.
+  const isItalic = hasAncestor(ancestors, 'em') !== hasAncestor(ancestors, 'blockquote');
+  return isItalic ? FONT_FAMILIES.serifItalic : FONT_FAMILIES.serif;
+}
+
+const renderText: RenderFunction = ({ key, content }, _children, ancestors) => {
+  const variant = getTextVariant(ancestors);
+  return (
+    <Text
+      key={key}
+      variant={variant}
+      style={[
+        variant === 'prose' && { fontFamily: getProseFontFamily(ancestors) },
+        hasAncestor(ancestors, 's') && { textDecorationLine: 'line-through' },
+      ]}
+    >
+      {content}
+    </Text>
+  );
+};
+
+const renderListItem: RenderFunction = ({ key, index }, children, [list]) => {
+  const itemNumber = Number(list?.attributes.start ?? 1) + index;
+  return (
+    <View key={key} className="flex-row gap-1.5">
+      <Text variant="prose" color="accent" className="min-w-4">
+        {list?.type === 'ordered_list' ? `${itemNumber}.` : '•'}
+      </Text>
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+};
+
+function createContainerRule(className: string): RenderFunction {
+  return function renderContainer({ key }, children) {
+    return (
+      <View key={key} className={className}>
+        {children}
+      </View>
+    );
+  };
+}
+
+/** Inline markup adds no element: `renderText` styles each text node from its ancestors. */
+const renderInlineChildren = (_node: ASTNode, children: ReactNode[]) => children;
+
+const RENDER_RULES: RenderRules = {
+  ...Object.fromEntries(
+    Object.keys(HEADING_VARIANTS).map((type) => [type, createContainerRule('pt-2')]),
+  ),
+  body: createContainerRule('gap-2'),
+  paragraph: createContainerRule(''),
+  blockquote: createContainerRule('gap-2 border-l-[3px] border-accent pl-4'),
+  bullet_list: createContainerRule('gap-1'),
+  ordered_list: createContainerRule('gap-1'),
+  hr: createContainerRule('my-3 h-px w-16 self-center bg-chartBar'),
+  list_item: renderListItem,
+  textgroup: ({ key }, children, ancestors) => {
+    const variant = getTextVariant(ancestors);
+    return (
+      <Text
+        key={key}
+        selectable
+        role={variant === 'prose' ? undefined : 'heading'}
+        variant={variant}
+      >
+        {children}
+      </Text>
+    );
+  },
+  text: renderText,
+  strong: renderInlineChildren,
+  em: renderInlineChildren,
+  s: renderInlineChildren,
+  softbreak: () => '\n',
+  // The library makes a hard break a block between two text groups, which already breaks the line.
+  hardbreak: () => null,
+  // An empty heading or list item leaves an `inline` node with no content.
+  inline: () => null,
+  unknown: () => null,
+};
+
+const markdownRenderer = new AstRenderer(RENDER_RULES, {});
+
+/** Renders one block of a review's Markdown. */
+export const MarkdownText = memo(function MarkdownText({ source }: { source: string }) {
+  if (hasExcessiveMarkup(source)) return <Text variant="prose">{source}</Text>;
+  return (
+    <Markdown markdownit={markdownParser} renderer={markdownRenderer}>
+      {source}
+    </Markdown>
+  );
+});
