@@ -36,6 +36,17 @@ function createPlatformProject(platform) {
   };
 }
 
+/** `*.zoned.test.ts` files run once far west and once far east of UTC. */
+function createTimeZoneProject(timeZone) {
+  return {
+    ...sharedConfig,
+    displayName: timeZone,
+    testEnvironment: '<rootDir>/test/support/time-zone-environment.js',
+    testEnvironmentOptions: { timeZone },
+    testMatch: ['<rootDir>/**/*.zoned.test.ts'],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -44,8 +55,10 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '\\.native\\.test\\.ts$'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.(native|zoned)\\.test\\.ts$'],
     },
+    createTimeZoneProject('America/Los_Angeles'),
+    createTimeZoneProject('Pacific/Kiritimati'),
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -54,3 +54,9 @@ export function compareStrings(left: string, right: string): number {
 
 /** Orders display names alphabetically, with embedded numbers in numeric order. */
 export const compareNames = new Intl.Collator('en-GB', { numeric: true }).compare;
+
+/** Joins `phrases` as a sentence does: "2 materials, 1 review and 3 lines". */
+export function joinWithAnd(phrases: readonly string[]): string {
+  if (phrases.length < 2) return phrases.join('');
+  return `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
+}
