@@ -120,6 +120,7 @@ export const TEXT_STYLES = {
   script: { fontFamily: FONT_FAMILIES.mono, fontSize: 15, lineHeight: 21 },
   scriptBold: { fontFamily: FONT_FAMILIES.monoBold, fontSize: 15, lineHeight: 21 },
   tick: { fontFamily: FONT_FAMILIES.mono, fontSize: 12, lineHeight: 16 },
+  tickStrong: { fontFamily: FONT_FAMILIES.monoBold, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: FONT_FAMILIES.monoBold,
     fontSize: 12,

@@ -1,0 +1,76 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon-names';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { Touchable } from '@/components/ui/touchable';
+import { formatNumber } from '@/domain/text';
+
+interface CountLink {
+  label: string;
+  isUrgent?: boolean;
+  onPress: () => void;
+}
+
+interface CountCardProps {
+  title: string;
+  icon: IconName;
+  count: number;
+  /** Follows the figure: "open". */
+  unit?: string;
+  /** The parts of the count, each of which opens its own list. */
+  links: CountLink[];
+  onPress: () => void;
+}
+
+export function CountCard({ title, icon, count, unit, links, onPress }: CountCardProps) {
+  const figure = formatNumber(count);
+  return (
+    <Card className="grow basis-0 p-0">
+      <Touchable
+        aria-label={`${title}: ${unit ? `${figure} ${unit}` : figure}`}
+        haptic="selection"
+        className="gap-1 px-3.5 pt-3.5"
+        onPress={onPress}
+      >
+        <View className="flex-row items-center gap-1.5">
+          <Icon name={icon} size={17} color="textMuted" />
+          <Text variant="label" color="textMuted" className="flex-1">
+            {title}
+          </Text>
+          <Icon name="forward" size={16} color="textMuted" />
+        </View>
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text variant="title">{figure}</Text>
+          {unit ? (
+            <Text variant="caption" color="textMuted">
+              {unit}
+            </Text>
+          ) : null}
+        </View>
+      </Touchable>
+      <View className="-mt-2.5 flex-row flex-wrap items-center gap-x-1 pl-3.5 pr-1">
+        {links.map(({ label, isUrgent, onPress: onLinkPress }, index) => (
+          <Fragment key={label}>
+            {index > 0 && (
+              <Text aria-hidden variant="caption" color="textMuted">
+                ·
+              </Text>
+            )}
+            <TextButton
+              label={label}
+              aria-label={`${title}: ${label}`}
+              variant={isUrgent ? 'label' : 'caption'}
+              color={isUrgent ? 'danger' : 'textMuted'}
+              className="justify-start"
+              onPress={onLinkPress}
+            />
+          </Fragment>
+        ))}
+      </View>
+    </Card>
+  );
+}
