@@ -72,6 +72,14 @@ export class Preview {
     await this.getInput(name).fill(text);
   }
 
+  async swipeLeft(target: Locator) {
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.page.mouse.move(x + width * 0.9, y + height / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width * 0.2, y + height / 2, { steps: 8 });
+    await this.page.mouse.up();
+  }
+
   /** Taps the slider at `fraction` of its width. */
   async setSlider(name: Name, fraction: number) {
     const slider = this.page.getByRole('slider', { name });

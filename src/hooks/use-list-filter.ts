@@ -6,7 +6,7 @@ import { useState } from 'react';
  */
 export function useListFilter<Filter extends object>(
   defaultFilter: Filter,
-  routeParams: Partial<Filter> | undefined,
+  routeParams: NoInfer<Partial<Filter>> | undefined,
 ) {
   const [state, setState] = useState({ routeParams, filter: { ...defaultFilter, ...routeParams } });
   if (state.routeParams !== routeParams) {

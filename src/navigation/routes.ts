@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DialogueKind } from '@/domain/dialogue-line';
+import type { FilmStatus } from '@/domain/film';
 import type { FilmFilter } from '@/domain/film-list';
 import type { MaterialFilter } from '@/domain/material';
 import type { ReviewStatus } from '@/domain/review';
@@ -30,7 +31,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   FilmDetail: { filmId: string };
-  FilmEditor: { filmId?: string } | undefined;
+  FilmEditor: { filmId?: string; status?: FilmStatus } | undefined;
   /** `query` is the search text of the list that opens the viewer. */
   MaterialViewer: { materialId: string; filter: MaterialFilter; query?: string };
   /** `imageUri` is a temporary file from `useImagePicker`. */
