@@ -14,7 +14,7 @@ import { TouchableCard } from './ui/card';
 import { Icon } from './ui/icon';
 import { Text } from './ui/text';
 
-const KIND_TONES: Record<DialogueKind, Tone> = {
+export const DIALOGUE_KIND_TONES: Record<DialogueKind, Tone> = {
   excerpt: 'info',
   rewrite: 'accent',
   original: 'success',
@@ -106,7 +106,7 @@ export const DialogueLineCard = memo(function DialogueLineCard({
       onLongPress={showMenu}
     >
       <View className="flex-row items-center gap-3">
-        <Badge label={kindLabel} tone={KIND_TONES[line.kind]} />
+        <Badge label={kindLabel} tone={DIALOGUE_KIND_TONES[line.kind]} />
         <Text variant="caption" color="textMuted" numberOfLines={1} className="flex-1 text-right">
           {sourceLabel}
         </Text>

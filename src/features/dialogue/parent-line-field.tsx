@@ -1,14 +1,16 @@
 import { View } from 'react-native';
 
-import { ScreenplayText } from '@/components/dialogue-line-card';
+import { DIALOGUE_KIND_TONES, ScreenplayText } from '@/components/dialogue-line-card';
 import { PickerSheet } from '@/components/overlay/picker-sheet';
 import { useOverlay } from '@/components/overlay/use-overlay';
+import { IconDisc } from '@/components/ui/badge';
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon-names';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { DIALOGUE_KIND_LABELS, type DialogueLine } from '@/domain/dialogue-line';
+import { DIALOGUE_KIND_LABELS, type DialogueKind, type DialogueLine } from '@/domain/dialogue-line';
 import { findLinkedRecord, listParentCandidates } from '@/domain/dialogue-links';
 import { getDialogueSearchText } from '@/domain/dialogue-list';
 import type { NotebookIndex } from '@/domain/notebook';
@@ -16,6 +18,11 @@ import { joinDetails } from '@/domain/text';
 import { useNotebook, useNotebookReader } from '@/stores/notebook-context';
 
 const FIELD_LABEL = 'Parent line';
+const KIND_ICONS: Record<DialogueKind, IconName> = {
+  excerpt: 'film',
+  rewrite: 'rewrite',
+  original: 'edit',
+};
 
 /** Formats the kind of `line` with its film or project: "Excerpt · Casablanca". */
 function formatLineSource({ films, projects }: NotebookIndex, line: DialogueLine): string {
@@ -74,6 +81,7 @@ export function ParentLineField({ lineId, parentId, error, onChange }: ParentLin
         describeItem={(line) => ({
           label: line.text,
           detail: joinDetails([line.speaker, formatLineSource(notebook, line)]),
+          leading: <IconDisc icon={KIND_ICONS[line.kind]} tone={DIALOGUE_KIND_TONES[line.kind]} />,
         })}
         noneLabel="No parent line"
         emptyMessage="There’s no line to rewrite yet. Save an excerpt or an original first."

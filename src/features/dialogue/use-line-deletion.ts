@@ -8,7 +8,7 @@ import { useActions, useNotebookReader } from '@/stores/notebook-context';
 function describeDeletion(rewriteCount: number): string {
   if (rewriteCount === 0) return 'This can’t be undone.';
   const rewrites = formatCount(rewriteCount, 'rewrite');
-  return `Its ${rewrites} will be kept, but no longer linked to it. This can’t be undone.`;
+  return `It has ${rewrites}, which will be kept without a parent line. This can’t be undone.`;
 }
 
 /** Returns a stable function that asks, deletes `lineId`, and resolves to whether it was deleted. */
