@@ -7,6 +7,7 @@ import {
   type Task,
   type TaskFields,
   taskSchema,
+  type TaskState,
   type TaskStatus,
 } from '@/domain/task';
 import { findCollaborator } from '@/domain/task-assignment';
@@ -43,6 +44,17 @@ export function createTaskActions({ database, services, store, runExclusive }: A
           updatedAt: getTimestamp(),
         });
       }),
+
+    /** Undoes a move, which can have replaced `progress` as well as `status`. */
+    restoreTaskState: (taskId: string, { status, progress }: TaskState) =>
+      runExclusive((state) =>
+        commitTask({
+          ...getById(state.tasks, taskId),
+          status,
+          progress,
+          updatedAt: getTimestamp(),
+        }),
+      ),
 
     deleteTask: (taskId: string) =>
       runExclusive(async (state) => {
