@@ -20,6 +20,7 @@ export const ICON_GLYPHS = {
   collapse: ['chevron-up', 'chevron.up'],
   delete: ['trash-outline', 'trash'],
   dialogue: ['chatbubbles-outline', 'bubble.left.and.bubble.right'],
+  done: ['checkmark-circle-outline', 'checkmark.circle'],
   edit: ['create-outline', 'square.and.pencil'],
   editFilled: ['create', 'square.and.pencil'],
   expand: ['chevron-down', 'chevron.down'],
@@ -33,6 +34,7 @@ export const ICON_GLYPHS = {
   images: ['images-outline', 'photo.on.rectangle'],
   imagesFilled: ['images', 'photo.fill.on.rectangle.fill'],
   import: ['arrow-down-circle-outline', 'arrow.down.circle'],
+  inProgress: ['contrast-outline', 'circle.lefthalf.filled'],
   lock: ['lock-closed-outline', 'lock'],
   more: ['ellipsis-horizontal', 'ellipsis'],
   person: ['person-outline', 'person'],
@@ -50,6 +52,7 @@ export const ICON_GLYPHS = {
   sort: ['swap-vertical', 'arrow.up.arrow.down'],
   star: ['star', 'star.fill'],
   task: ['checkbox-outline', 'checkmark.square'],
+  todo: ['ellipse-outline', 'circle'],
   want: ['bookmark', 'bookmark.fill'],
   watched: ['checkmark-circle', 'checkmark.circle.fill'],
 } as const satisfies Record<string, IconGlyphs>;

@@ -1,0 +1,94 @@
+import { useController } from 'react-hook-form';
+
+import { PickerSheet } from '@/components/overlay/picker-sheet';
+import { useOverlay } from '@/components/overlay/use-overlay';
+import { OptionRow } from '@/components/ui/option-row';
+import { SelectField } from '@/components/ui/select-field';
+import type { Project } from '@/domain/project';
+import { findCollaboratorError } from '@/domain/project-form';
+import { useActions } from '@/stores/notebook-context';
+
+import { Avatar } from './avatar';
+import type { TaskForm } from './use-task-editor';
+
+/** A collaborator's name is unique in a project, so it serves as the id. */
+interface CollaboratorItem {
+  id: string;
+  index: number;
+}
+
+function getCollaboratorName({ id }: CollaboratorItem): string {
+  return id;
+}
+
+function describeCollaborator({ id, index }: CollaboratorItem) {
+  return { label: id, leading: <Avatar name={id} index={index} size={32} /> };
+}
+
+interface AssigneeSheetProps {
+  collaborators: readonly string[];
+  assignee: string | null;
+  /** `name` is one of `collaborators`, a valid new name, or null for nobody. */
+  onSelect: (name: string | null) => void;
+}
+
+function AssigneeSheet({ collaborators, assignee, onSelect }: AssigneeSheetProps) {
+  return (
+    <PickerSheet
+      title="Assign to"
+      searchLabel="Search or add a name"
+      items={collaborators.map((name, index) => ({ id: name, index }))}
+      selectedId={assignee}
+      getSearchText={getCollaboratorName}
+      describeItem={describeCollaborator}
+      noneLabel="Nobody"
+      emptyMessage="This project has no collaborators yet. Type a name to add the first."
+      renderFooter={(query) =>
+        findCollaboratorError(query, collaborators) === null && (
+          <OptionRow
+            icon="add"
+            label={`Add “${query.trim()}”`}
+            detail="As a collaborator on this project"
+            onPress={() => onSelect(query.trim())}
+          />
+        )
+      }
+      onSelect={onSelect}
+    />
+  );
+}
+
+/** Chooses a collaborator of `project`, or adds one without leaving the form. */
+export function AssigneeField({ form, project }: { form: TaskForm; project: Project }) {
+  const { field } = useController({ control: form.control, name: 'assignee' });
+  const { saveProject } = useActions();
+  const { openSheet, reportFailure } = useOverlay();
+  const { collaborators } = project;
+  const assignee = field.value ?? null;
+
+  function addCollaborator(name: string): Promise<boolean> {
+    const fields = { ...project, collaborators: [...collaborators, name] };
+    return reportFailure(saveProject(project.id, fields), 'Couldn’t add the name. Try again.');
+  }
+
+  async function pickAssignee() {
+    const name = await openSheet<string | null>((close) => (
+      <AssigneeSheet collaborators={collaborators} assignee={assignee} onSelect={close} />
+    ));
+    if (name === undefined) return;
+    // The form changes first, so that a Save during the write below includes `name`.
+    field.onChange(name);
+    const isNewName = name !== null && !collaborators.includes(name);
+    if (isNewName && !(await addCollaborator(name))) field.onChange(assignee);
+  }
+
+  return (
+    <SelectField
+      label="Assignee"
+      icon="person"
+      placeholder={collaborators.length === 0 ? 'Add a collaborator' : 'Unassigned'}
+      valueLabel={assignee}
+      onPress={() => void pickAssignee()}
+    />
+  );
+}

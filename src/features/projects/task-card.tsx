@@ -1,0 +1,112 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { TouchableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import type { LocalDate } from '@/domain/dates';
+import type { Project } from '@/domain/project';
+import { matchesTaskFilter, type Task, TASK_STATUS_LABELS, TASK_TYPE_LABELS } from '@/domain/task';
+import { formatDueDate } from '@/domain/task-list';
+import { joinDetails } from '@/domain/text';
+import { mergeClassNames } from '@/lib/class-names';
+
+import { Avatar } from './avatar';
+import type { TaskCardHandlers } from './use-task-card-handlers';
+
+function DueDate({ label, isOverdue }: { label: string; isOverdue: boolean }) {
+  const color = isOverdue ? 'danger' : 'textMuted';
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={isOverdue ? 'alert' : 'calendar'} size={14} color={color} />
+      <Text variant={isOverdue ? 'label' : 'caption'} color={color} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface TaskCardProps {
+  task: Task;
+  project: Project;
+  today: LocalDate;
+  handlers: TaskCardHandlers;
+  /** Names the project in place of the task's type, for a list that spans projects. */
+  isProjectNamed?: boolean;
+  isHighlighted?: boolean;
+}
+
+export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
+  const { task, project, today, handlers, isProjectNamed, isHighlighted } = props;
+  const overline = isProjectNamed ? project.name : TASK_TYPE_LABELS[task.type];
+  const assigneeLabel = task.assignee ?? 'Unassigned';
+  const dueLabel = formatDueDate(task, today);
+  const isOverdue = matchesTaskFilter(task, 'overdue', today);
+  const menuItems = handlers.listMenuItems(task);
+
+  return (
+    <View className="pb-2.5">
+      <TouchableCard
+        aria-label={joinDetails([
+          task.title,
+          overline,
+          assigneeLabel,
+          dueLabel && (isOverdue ? dueLabel : `Due ${dueLabel}`),
+          TASK_STATUS_LABELS[task.status],
+          `${task.progress}%`,
+        ])}
+        accessibilityActions={menuItems.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          menuItems.find(({ label }) => label === actionName)?.onPress()
+        }
+        className={mergeClassNames(
+          'gap-2 rounded-control px-3.5 py-3',
+          isHighlighted && 'border-accent',
+        )}
+        onPress={() => handlers.openEditor(task)}
+        onLongPress={() => handlers.openMenu(task)}
+      >
+        <View className="gap-1">
+          <Text variant="overline" color="textMuted" numberOfLines={1} className="pr-8">
+            {overline}
+          </Text>
+          <Text variant="button" numberOfLines={3}>
+            {task.title}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Avatar name={task.assignee} index={project.collaborators.indexOf(task.assignee ?? '')} />
+          <Text
+            variant="caption"
+            color={task.assignee === null ? 'textMuted' : 'text'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {assigneeLabel}
+          </Text>
+          {dueLabel !== null && <DueDate label={dueLabel} isOverdue={isOverdue} />}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <ProgressBar
+            percentage={task.progress}
+            color={task.status === 'done' ? 'success' : 'accent'}
+            className="flex-1"
+          />
+          <Text variant="label" className="min-w-8 text-right">
+            {task.progress}%
+          </Text>
+        </View>
+      </TouchableCard>
+      <IconButton
+        icon="more"
+        label={`Move or delete ${task.title}`}
+        size={18}
+        color="textMuted"
+        className="absolute right-0.5 top-0"
+        onPress={() => handlers.openMenu(task)}
+      />
+    </View>
+  );
+});

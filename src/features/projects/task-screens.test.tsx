@@ -1,0 +1,232 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import type { Task } from '@/domain/task';
+import { dragProgressSlider, renderBoard, withinColumn } from '@test/support/project-screens';
+import { createProjectFixture, createTaskFixture } from '@test/support/record-fixtures';
+import { advanceTime, choose, enterText, press, TODAY } from '@test/support/render-app';
+
+const CARD_NAME = /^Scout the pier/;
+const project = createProjectFixture({ collaborators: ['Mina'] });
+
+function renderBoardWithTask(overrides: Partial<Task> = {}) {
+  const task = createTaskFixture({ projectId: project.id, title: 'Scout the pier', ...overrides });
+  return renderBoard(project, { tasks: [task] });
+}
+
+function getCard() {
+  return screen.getByRole('button', { name: CARD_NAME });
+}
+
+function getChoice(name: string) {
+  return screen.getByRole('radio', { name });
+}
+
+async function chooseFromCardMenu(itemLabel: string) {
+  fireEvent(getCard(), 'longPress');
+  await press(itemLabel);
+}
+
+describe('board', () => {
+  it('selects the column that a swipe reaches', async () => {
+    await renderBoardWithTask();
+
+    fireEvent.scroll(screen.getByLabelText('Board'), {
+      nativeEvent: { contentOffset: { x: Dimensions.get('window').width, y: 0 } },
+    });
+
+    expect(getChoice('In progress 0')).toBeChecked();
+  });
+
+  it('keeps a chosen column selected while it scrolls past another', async () => {
+    await renderBoardWithTask();
+    await choose('Done 0');
+
+    fireEvent.scroll(screen.getByLabelText('Board'), {
+      nativeEvent: { contentOffset: { x: Dimensions.get('window').width, y: 0 } },
+    });
+
+    expect(getChoice('Done 0')).toBeChecked();
+  });
+
+  it('follows a card moved from its long-press menu', async () => {
+    await renderBoardWithTask();
+
+    await chooseFromCardMenu('Move to In progress');
+
+    expect(withinColumn('In progress').getByText('Scout the pier')).toBeOnTheScreen();
+    expect(getChoice('In progress 1')).toBeChecked();
+  });
+
+  it('moves a card through an accessibility action', async () => {
+    await renderBoardWithTask();
+
+    fireEvent(getCard(), 'accessibilityAction', { nativeEvent: { actionName: 'Move to Done' } });
+    await advanceTime();
+
+    expect(withinColumn('Done').getByText('100%')).toBeOnTheScreen();
+  });
+
+  it('restores the column and progress on Undo', async () => {
+    await renderBoardWithTask({ status: 'inProgress', progress: 37 });
+    await chooseFromCardMenu('Move to Done');
+
+    await press('Undo');
+
+    expect(withinColumn('In progress').getByText('37%')).toBeOnTheScreen();
+  });
+
+  it('keeps a card in its column when the move fails', async () => {
+    const device = await renderBoardWithTask();
+    device.isDiskFull = true;
+
+    await chooseFromCardMenu('Move to Done');
+
+    expect(screen.getByText('Couldn’t move the task. Try again.')).toBeOnTheScreen();
+    expect(getChoice('To do 1')).toBeChecked();
+  });
+
+  it('deletes a card from its menu after confirmation', async () => {
+    await renderBoardWithTask();
+
+    await chooseFromCardMenu('Delete');
+    await press('Delete task');
+
+    expect(withinColumn('To do').getByText('Nothing to do')).toBeOnTheScreen();
+  });
+
+  it('shares the summary as a text file', async () => {
+    const device = await renderBoardWithTask({ assignee: 'Mina' });
+
+    await press('Share summary');
+
+    const sharedText = new TextDecoder().decode(device.sharedFiles[0]?.bytes);
+    expect(sharedText).toContain('• Scout the pier\n  Mina · 0%');
+  });
+});
+
+describe('new task', () => {
+  it('stores every field', async () => {
+    const device = await renderBoard(project);
+    await press('Add task to To do');
+
+    await enterText('Title', 'Table read');
+    await choose('Script discussion');
+    await dragProgressSlider(37);
+    await press(/^Assignee/);
+    await choose('Mina');
+    await press(/^Due date/);
+    await press('Today');
+    await enterText('Notes', 'Time it.');
+    await press('Save');
+
+    expect((await device.readStoredState()).tasks).toMatchObject([
+      {
+        projectId: project.id,
+        title: 'Table read',
+        type: 'script',
+        status: 'inProgress',
+        progress: 37,
+        assignee: 'Mina',
+        dueDate: TODAY,
+        notes: 'Time it.',
+      },
+    ]);
+  });
+
+  it('takes the status of the column that it was added to', async () => {
+    await renderBoard(project);
+
+    await press('Add task to Done');
+    await enterText('Title', 'Table read');
+    await press('Save');
+
+    expect(withinColumn('Done').getByText('100%')).toBeOnTheScreen();
+  });
+
+  it('requires a title', async () => {
+    await renderBoard(project);
+    await press('Add task to To do');
+
+    await press('Save');
+
+    expect(screen.getByText('The title can’t be empty.')).toBeOnTheScreen();
+  });
+
+  it('adds the first collaborator from the assignee picker', async () => {
+    const device = await renderBoard({ ...project, collaborators: [] });
+    await press('Add task to To do');
+    await enterText('Title', 'Table read');
+
+    await press('Assignee: Add a collaborator');
+    await enterText('Search or add a name', 'Jon ');
+    await press(/^Add “Jon”/);
+    await press('Save');
+
+    expect(await device.readStoredState()).toMatchObject({
+      projects: [{ collaborators: ['Jon'] }],
+      tasks: [{ assignee: 'Jon' }],
+    });
+  });
+});
+
+describe('existing task', () => {
+  it.each([
+    ['todo', 0, [40, 100], 'Done'],
+    ['todo', 0, [40, 100, 80], 'In progress'],
+    ['todo', 0, [40, 100, 80, 0], 'To do'],
+    ['inProgress', 40, [100, 80, 0], 'In progress'],
+    ['done', 100, [80, 0], 'To do'],
+  ] as const)(
+    'from %s at %i, a drag through %j selects %s',
+    async (status, progress, path, expected) => {
+      await renderBoardWithTask({ status, progress });
+      await press(CARD_NAME);
+
+      await dragProgressSlider(...path);
+
+      expect(getChoice(expected)).toBeChecked();
+    },
+  );
+
+  it('shows 90% on leaving Done', async () => {
+    await renderBoardWithTask({ status: 'done', progress: 100 });
+    await press(CARD_NAME);
+
+    await choose('To do');
+
+    expect(screen.getByLabelText('Progress')).toHaveAccessibilityValue({ text: '90%' });
+  });
+
+  it('keeps its status and progress when another field is edited', async () => {
+    const device = await renderBoardWithTask({ status: 'todo', progress: 37 });
+    await press(CARD_NAME);
+
+    await enterText('Title', 'Scout the east pier');
+    await press('Save');
+
+    expect((await device.readStoredState()).tasks).toMatchObject([
+      { title: 'Scout the east pier', status: 'todo', progress: 37 },
+    ]);
+  });
+
+  it('asks before discarding a progress change', async () => {
+    await renderBoardWithTask();
+    await press(CARD_NAME);
+    await choose('50%');
+
+    await press('Cancel');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('returns to the board after a confirmed delete', async () => {
+    await renderBoardWithTask();
+    await press(CARD_NAME);
+
+    await press('Delete task');
+    await press('Delete task');
+
+    expect(getChoice('To do 0')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { useEditor } from '@/components/form/use-editor';
+import { useOverlay } from '@/components/overlay/use-overlay';
+import { countWhere, findById } from '@/domain/collections';
+import type { Project } from '@/domain/project';
+import {
+  listCollaboratorRenames,
+  type ProjectFormOutput,
+  projectFormSchema,
+  type ProjectFormValues,
+  toProjectFields,
+  toProjectFormValues,
+} from '@/domain/project-form';
+import { formatCount } from '@/domain/text';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useActions, useNotebookReader } from '@/stores/notebook-context';
+
+export type ProjectForm = UseFormReturn<ProjectFormValues, unknown, ProjectFormOutput>;
+
+function formatDeleteMessage(taskCount: number, lineCount: number): string {
+  const taskSentence =
+    taskCount === 0
+      ? 'It has no tasks.'
+      : `Its ${formatCount(taskCount, 'task')} will be deleted too.`;
+  const lineSentence =
+    lineCount === 0
+      ? ''
+      : ` Its ${formatCount(lineCount, 'dialogue line')} will be kept in Writing.`;
+  return `${taskSentence}${lineSentence} This can’t be undone.`;
+}
+
+export function useProjectEditor({ navigation, route }: StackScreenProps<'ProjectEditor'>) {
+  const readNotebook = useNotebookReader();
+  const { saveProject, deleteProject } = useActions();
+  const { confirm, reportFailure } = useOverlay();
+  const [project] = useState(() => findById(readNotebook().projects, route.params?.projectId));
+  const form: ProjectForm = useForm({
+    resolver: zodResolver(projectFormSchema),
+    defaultValues: toProjectFormValues(project),
+  });
+
+  const { save, leave } = useEditor({
+    form,
+    onSave: async (output) => {
+      const renames = listCollaboratorRenames(project?.collaborators ?? [], output.collaborators);
+      const { id } = await saveProject(project?.id ?? null, toProjectFields(output), renames);
+      if (!project) leave(() => navigation.replace('ProjectBoard', { projectId: id }));
+    },
+  });
+
+  async function confirmAndDelete({ id, name }: Project) {
+    const { tasks, dialogueLines } = readNotebook();
+    const isConfirmed = await confirm({
+      icon: 'delete',
+      title: `Delete “${name}”?`,
+      message: formatDeleteMessage(
+        countWhere(tasks, (task) => task.projectId === id),
+        countWhere(dialogueLines, (line) => line.projectId === id),
+      ),
+      confirmLabel: 'Delete project',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const isDeleted = await reportFailure(
+      deleteProject(id),
+      'Couldn’t delete the project. Try again.',
+    );
+    if (isDeleted) leave(() => navigation.popToTop());
+  }
+
+  return { project, form, save, confirmAndDelete };
+}
