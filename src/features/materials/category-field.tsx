@@ -8,6 +8,7 @@ import { findById } from '@/domain/collections';
 import { formatCount, includesName } from '@/domain/text';
 import { useNotebook } from '@/stores/notebook-context';
 
+import { CategoryCover } from './category-cover';
 import { type CountedCategory, useCountedCategories } from './use-counted-categories';
 import { useSaveCategory } from './use-save-category';
 
@@ -15,8 +16,12 @@ function getCategoryName({ name }: { name: string }): string {
   return name;
 }
 
-function describeCategory({ name, materialCount }: CountedCategory) {
-  return { label: name, detail: formatCount(materialCount, 'material') };
+function describeCategory({ name, materialCount, coverFileName }: CountedCategory) {
+  return {
+    label: name,
+    detail: formatCount(materialCount, 'material'),
+    leading: <CategoryCover fileName={coverFileName} height={40} />,
+  };
 }
 
 interface CreateCategoryRowProps {

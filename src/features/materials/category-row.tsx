@@ -1,16 +1,13 @@
 import { View } from 'react-native';
 
-import { StoredPicture } from '@/components/stored-picture';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { formatCount } from '@/domain/text';
 
+import { CategoryCover } from './category-cover';
 import type { CountedCategory } from './use-counted-categories';
-
-const COVER_CLASS_NAME = 'h-12 w-14 rounded-image';
 
 interface CategoryRowProps {
   category: CountedCategory;
@@ -29,13 +26,7 @@ export function CategoryRow({ category, onOpen, onRename, onDelete }: CategoryRo
         className="flex-1 flex-row items-center gap-3 py-3 pl-3"
         onPress={onOpen}
       >
-        {coverFileName === null ? (
-          <View className={`${COVER_CLASS_NAME} items-center justify-center bg-surfaceMuted`}>
-            <Icon name="category" size={20} color="textMuted" />
-          </View>
-        ) : (
-          <StoredPicture fileName={coverFileName} className={COVER_CLASS_NAME} />
-        )}
+        <CategoryCover fileName={coverFileName} height={48} />
         <View className="flex-1 gap-0.5">
           <Text variant="subheading">{name}</Text>
           <Text variant="caption" color="textMuted">

@@ -40,7 +40,7 @@ export function ShotFields({ form }: { form: MaterialForm }) {
             name="timecode"
             nextName="shotType"
             label="Timecode"
-            placeholder="1:02:03"
+            placeholder="hh:mm:ss"
             // The numeric keypads have no colon. Android shows its full keyboard for this type.
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}

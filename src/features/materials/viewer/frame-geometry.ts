@@ -25,8 +25,8 @@ const IMAGE_BASELINE_FRACTION = 0.44;
 
 /** Fits an image of `aspectRatio` (width ÷ height) into `page`, leaving room for the details. */
 export function calculateFrame(page: Size, aspectRatio: number): Frame {
-  const height = Math.min(page.width / aspectRatio, page.height * MAX_IMAGE_HEIGHT_FRACTION);
-  const width = height * aspectRatio;
+  const width = Math.min(page.width, page.height * MAX_IMAGE_HEIGHT_FRACTION * aspectRatio);
+  const height = width / aspectRatio;
   const top = Math.max(STRIP_EDGE_HEIGHT, page.height * IMAGE_BASELINE_FRACTION - height);
   return { left: (page.width - width) / 2, top, width, height };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -12,6 +13,9 @@ import { useNotebook } from '@/stores/notebook-context';
 
 import { UNCATEGORISED_LABEL } from '../use-counted-categories';
 
+/** A longer title is set smaller, so that the start of the note stays in view. */
+const LONG_TITLE_LENGTH = 50;
+
 interface MaterialDetailsProps {
   material: Material;
   /** False on a neighbouring page or under a zoomed image, where nothing may take focus. */
@@ -19,7 +23,10 @@ interface MaterialDetailsProps {
 }
 
 /** The edge print, title, links and note under the film strip. */
-export function MaterialDetails({ material, isInteractive }: MaterialDetailsProps) {
+export const MaterialDetails = memo(function MaterialDetails({
+  material,
+  isInteractive,
+}: MaterialDetailsProps) {
   const navigation = useNavigation<StackScreenProps<'MaterialViewer'>['navigation']>();
   const { id, title, timecode, shotType, note, categoryId, filmId } = material;
   const film = useNotebook((state) => findById(state.films, filmId));
@@ -31,6 +38,7 @@ export function MaterialDetails({ material, isInteractive }: MaterialDetailsProp
       scrollEnabled={isInteractive}
       alwaysBounceVertical={false}
       indicatorStyle="white"
+      persistentScrollbar
       contentContainerClassName="gap-2 px-4 pb-4 pt-2"
     >
       <View className="mb-2 min-h-4 flex-row items-start gap-4">
@@ -48,7 +56,7 @@ export function MaterialDetails({ material, isInteractive }: MaterialDetailsProp
           </Text>
         )}
       </View>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'headline'}>
         {title}
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
@@ -83,4 +91,4 @@ export function MaterialDetails({ material, isInteractive }: MaterialDetailsProp
       )}
     </ScrollView>
   );
-}
+});

@@ -32,14 +32,21 @@ export function MaterialPage({
   onZoomChange,
 }: MaterialPageProps) {
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const isLoaded = aspectRatio !== null;
   const frame = calculateFrame(page, aspectRatio ?? DEFAULT_ASPECT_RATIO);
   const { gesture, imageStyle, detailsStyle } = useZoom({
     frame,
     page,
-    isEnabled: isCurrent && aspectRatio !== null,
+    isEnabled: isCurrent && isLoaded,
     isZoomed,
     onZoomChange,
   });
+  // An image role hides its children, so a missing file's message goes without one.
+  const imageAccessibilityProps = {
+    accessible: true,
+    role: 'img',
+    'aria-label': material.title,
+  } as const;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -58,12 +65,7 @@ export function MaterialPage({
         <Animated.View
           style={[{ position: 'absolute', pointerEvents: 'none', ...frame }, imageStyle]}
         >
-          <View
-            accessible={aspectRatio !== null}
-            role="img"
-            aria-label={material.title}
-            className="flex-1"
-          >
+          <View className="flex-1" {...(isLoaded && imageAccessibilityProps)}>
             <StoredPicture
               fileName={material.imageUri}
               contentFit="contain"

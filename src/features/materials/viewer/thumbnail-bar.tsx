@@ -19,7 +19,7 @@ export function ThumbnailBar({ materials, index, onIndexChange }: ThumbnailBarPr
   const centeredStart = index - Math.floor(THUMBNAIL_COUNT / 2);
   const startIndex = Math.max(0, Math.min(centeredStart, materials.length - THUMBNAIL_COUNT));
   return (
-    <View className="flex-row items-center justify-between px-1 py-1.5">
+    <View className="flex-row items-center justify-between border-t border-headerRaised px-1 py-1.5">
       <IconButton
         icon="back"
         label="Previous"
