@@ -29,3 +29,7 @@ export class BackupError extends Error {
     this.name = 'BackupError';
   }
 }
+
+export function createDamagedKeyError(key: string, problem: string): BackupError {
+  return new BackupError('damaged', `This backup is damaged: its “${key}” part ${problem}.`);
+}

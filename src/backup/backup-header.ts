@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { SCHEMA_VERSION } from '@/database/schema-version';
 
-import { BackupError } from './backup-error';
+import { BackupError, createDamagedKeyError } from './backup-error';
 import { BACKUP_FORMAT, type HeaderKey, LIST_KEYS, type ListKey } from './backup-format';
 
 export interface BackupHeader {
@@ -12,13 +12,10 @@ export interface BackupHeader {
 
 const headerSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  exportedAt: z.iso.datetime({ offset: true }).nullish(),
+  // Informational, so an unreadable value does not block a restore.
+  exportedAt: z.iso.datetime({ offset: true }).nullish().catch(null),
   settings: z.object({ lookupEnabled: z.boolean().nullish() }).nullish(),
 });
-
-function createDamagedKeyError(key: string, problem: string): BackupError {
-  return new BackupError('damaged', `This backup is damaged: its “${key}” part ${problem}.`);
-}
 
 /**
  * Checks the top level of a backup, whose keys can come in any order. Problems with the structure

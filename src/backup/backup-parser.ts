@@ -5,7 +5,7 @@ import {
   TokenType,
 } from '@streamparser/json';
 
-import { BackupError } from './backup-error';
+import { BackupError, createDamagedKeyError } from './backup-error';
 import {
   HEADER_KEYS,
   type HeaderKey,
@@ -56,8 +56,10 @@ export class BackupParser {
     try {
       this.jsonParser.write(chunk);
     } catch (error) {
+      if (error instanceof BackupError) throw error;
       // Any other error is invalid JSON or invalid UTF-8.
-      throw error instanceof BackupError ? error : new BackupError('damaged');
+      if (this.depth < 2 || !this.topLevelKey) throw new BackupError('damaged');
+      throw createDamagedKeyError(this.topLevelKey, 'can’t be read');
     }
     const maxByteCount = this.topLevelKey === 'images' ? MAX_ENCODED_IMAGE_BYTES : MAX_ITEM_BYTES;
     if (this.pendingByteCount > maxByteCount) throw new BackupError('itemTooLarge');

@@ -2,7 +2,7 @@ import { ignoreFailure } from '@/lib/ignore-failure';
 import type { ByteWriter, FileStorage } from '@/services/file-storage';
 
 /** Divisible by 3, so the base64 of consecutive chunks concatenates without inner padding. */
-const CHUNK_BYTES = 196_608;
+const CHUNK_BYTES = 49_152;
 
 /** Calls `onChunk` with each successive chunk of the file at `uri`. */
 export async function readFileChunks(

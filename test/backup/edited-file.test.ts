@@ -36,6 +36,7 @@ describe('a backup saved again by an editor', () => {
     ['absent optional fields', (text) => JSON.stringify(JSON.parse(text), omitEmptyFields)],
     ['null name lists', (text) => text.replaceAll('"tags":[]', '"tags":null')],
     ['escaped non-ASCII characters', escapeNonAscii],
+    ['an unreadable export time', (text) => text.replace(/("exportedAt":)".*?"/, '$1"Sunday"')],
     ['unknown keys', (text) => text.replaceAll('{', '{"comment":{"films":[1]},')],
   ])('imports the same with %s', async (_description, editText) => {
     const source = await openTestNotebook(createLinkedRecords());

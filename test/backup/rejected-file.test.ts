@@ -141,6 +141,7 @@ describe('an unreadable file', () => {
   const NOT_BACKUP = 'This file isn’t a Movie Notes backup.';
   const TRUNCATED = 'This file is incomplete. It may not have finished copying or downloading.';
   const DAMAGED = 'This backup is damaged and can’t be read.';
+  const DAMAGED_FILMS = 'This backup is damaged: its “films” part can’t be read.';
   const NEWER = 'This backup was made by a newer version of Movie Notes. Update the app first.';
 
   it.each<[string, FileContent, string]>([
@@ -157,9 +158,9 @@ describe('an unreadable file', () => {
       { films: [{ titles: ['Heat'] }], tasks: {}, format: 'movie-notes-backup', schemaVersion: 2 },
       NEWER,
     ],
-    ['a missing comma', validText.replace(',"title"', '"title"'), DAMAGED],
+    ['a missing comma', validText.replace(',"title"', '"title"'), DAMAGED_FILMS],
     ['text after the end', `${validText}{}`, DAMAGED],
-    ['invalid UTF-8', Buffer.from(validText.replace('Heat', 'Amélie'), 'latin1'), DAMAGED],
+    ['invalid UTF-8', Buffer.from(validText.replace('Heat', 'Amélie'), 'latin1'), DAMAGED_FILMS],
     [
       'no schema version',
       createBackupDocument({ schemaVersion: undefined }),
