@@ -32,9 +32,13 @@ const offlineConnectivity: AppServices['connectivity'] = {
   },
 };
 
+function getNotebookName({ notebook, scale, seed }: Switches): string {
+  return notebook === 'generated' ? `dev-generated-${scale}-${seed}` : `dev-${notebook}`;
+}
+
 /** The device's services, with a separate notebook and the stand-ins that `switches` select. */
 export function createDevServices(switches: Switches): AppServices {
-  const notebookName = `dev-${switches.notebook}`;
+  const notebookName = getNotebookName(switches);
   const services: AppServices = {
     ...createDeviceServices(notebookName),
     ...(Platform.OS === 'web' && createBrowserServices(notebookName)),

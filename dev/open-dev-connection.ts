@@ -32,7 +32,7 @@ export async function openDevConnection(
   const connection = await services.openSqlConnection();
   const [versionRow] = await connection.query('PRAGMA user_version', []);
   if (versionRow?.[0] === 0 && switches.notebook !== 'empty') {
-    await seedNotebook(connection, services.fileStorage);
+    await seedNotebook(connection, services.fileStorage, switches);
   }
   return switches.database === 'full' ? rejectWrites(connection) : connection;
 }

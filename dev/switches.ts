@@ -5,7 +5,9 @@ import { FAKE_LOOKUP_MODES } from './fake-film-lookup';
 
 /** Documented in dev/README.md. */
 const switchesSchema = z.object({
-  notebook: z.enum(['sample', 'empty']).default('sample'),
+  notebook: z.enum(['sample', 'empty', 'generated', 'crowded']).default('sample'),
+  scale: z.coerce.number().positive().default(1),
+  seed: z.coerce.number().int().default(1),
   permission: z.enum(['system', 'denied', 'camera-denied']).default('system'),
   network: z.enum(['system', 'offline']).default('system'),
   lookup: z.enum(FAKE_LOOKUP_MODES).default('results'),

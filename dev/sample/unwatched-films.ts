@@ -10,7 +10,7 @@ export const UNWATCHED_FILMS = {
     hasPoster: true,
   },
   'yi-yi': {
-    credits: ['一一', 2000, 'Edward Yang', 'Drama'],
+    credits: ['Yi Yi', 2000, 'Edward Yang', 'Drama'],
     addedDaysAgo: 8,
     plot: 'A Taipei family passes from a wedding to a funeral, each member seeing half the truth.',
     note: 'Yi Yi. Needs a whole free Sunday.',

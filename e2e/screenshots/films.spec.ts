@@ -42,6 +42,8 @@ test('film detail', async ({ preview, capture }) => {
   await preview.press(/^Watched on/);
   await capture('film-editor-date');
   await preview.press('Today');
+  await preview.choose('Want');
+  await capture('film-editor-want');
   await preview.press('Cancel');
   await capture('film-editor-discard');
   await preview.press('Discard changes');

@@ -5,9 +5,7 @@ test('sample notebook', async ({ preview, capture }) => {
   await capture('home');
   await preview.press('Earlier year');
   await capture('home-earlier-year');
-  await preview
-    .getButton('Materials by category')
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await preview.scrollTo(preview.getButton('Materials by category'));
   await capture('home-counts');
   await preview.scrollBy(2000);
   await capture('home-end');
@@ -30,4 +28,18 @@ test('one film', async ({ preview, capture }) => {
   await capture('home-one-film');
   await preview.choose(/: 0 films$/);
   await capture('home-month-without-films');
+});
+
+test('five-digit counts and 30 categories', async ({ preview, capture }) => {
+  await preview.launch({ notebook: 'crowded' });
+  await capture('home-crowded');
+  await preview.scrollTo(preview.getButton('Materials by category'));
+  await capture('home-crowded-counts');
+  await preview.scrollTo(preview.getButton(/^24 more/));
+  await capture('home-crowded-categories');
+  await preview.press(/^24 more/);
+  await preview.scrollTo(preview.getButton('Show fewer'));
+  await capture('home-crowded-expanded');
+  await preview.scrollBy(2000);
+  await capture('home-crowded-projects');
 });

@@ -100,6 +100,10 @@ export class Preview {
     await this.page.mouse.wheel(0, distance);
   }
 
+  async scrollTo(target: Locator) {
+    await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
   /** Waits for layout, transitions and images. */
   async waitUntilSettled() {
     await this.page.waitForTimeout(SETTLE_DURATION_MS);

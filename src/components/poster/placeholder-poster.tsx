@@ -16,6 +16,10 @@ export function getPosterPalette(title: string): PosterPalette {
   return pickByHash(title, POSTER_PALETTES);
 }
 
+export function getPosterMotif(title: string): PosterMotif {
+  return pickByHash(title, POSTER_MOTIFS);
+}
+
 /** Returns a font size, as a fraction of the poster's width, at which no word of `title` breaks. */
 function getTitleScale(title: string): number {
   const longestWordLength = Math.max(...title.split(/\s+/).map((word) => word.length));
@@ -35,7 +39,7 @@ export function PlaceholderPoster({
   year,
   width,
   palette = getPosterPalette(title),
-  motif = pickByHash(title, POSTER_MOTIFS),
+  motif = getPosterMotif(title),
 }: PlaceholderPosterProps) {
   const isLettered = width >= MIN_LETTERED_WIDTH;
   const fontSize = width * getTitleScale(title);

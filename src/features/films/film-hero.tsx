@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg from 'react-native-svg';
 
-import { getPosterPalette } from '@/components/poster/placeholder-poster';
+import { getPosterMotif, getPosterPalette } from '@/components/poster/placeholder-poster';
 import { Poster } from '@/components/poster/poster';
 import { StoredPicture } from '@/components/stored-picture';
 import { Perforations } from '@/components/ui/perforations';
@@ -38,13 +39,17 @@ interface FilmHeroProps {
 function Backdrop({ film, backdropFileName }: Omit<FilmHeroProps, 'onRate'>) {
   const { header } = useColors();
   const height = useSafeAreaInsets().top + BACKDROP_HEIGHT;
+  const palette = getPosterPalette(film.title);
   const fileName = backdropFileName ?? film.posterUri;
   return (
-    <View
-      className="absolute inset-x-0 top-0"
-      style={{ height, backgroundColor: getPosterPalette(film.title).ground }}
-    >
-      {fileName !== null && (
+    <View className="absolute inset-x-0 top-0" style={{ height, backgroundColor: palette.ground }}>
+      {fileName === null ? (
+        <View aria-hidden className="flex-1 items-end opacity-40">
+          <Svg width={height * 1.28} height={height} viewBox="0 0 100 78">
+            {getPosterMotif(film.title)(palette)}
+          </Svg>
+        </View>
+      ) : (
         <StoredPicture
           fileName={fileName}
           blurRadius={backdropFileName === undefined ? POSTER_BLUR_RADIUS : 0}

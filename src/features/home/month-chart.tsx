@@ -15,8 +15,6 @@ const MIN_BAR_HEIGHT = 3;
 const BAR_GAP = 7;
 /** The card's padding and border on one side. */
 const CARD_INSET = 17;
-/** gifted-charts adds this much space above the plot. */
-const CHART_TOP_PADDING = 10;
 const VALUE_LABEL_HEIGHT = 18;
 
 function ChartLabel({ text, isSelected = false }: { text: string; isSelected?: boolean }) {
@@ -65,8 +63,8 @@ export function MonthChart({ buckets, selectedMonth, onSelect }: MonthChartProps
     <View className="mt-1">
       <View
         aria-hidden
-        className="absolute inset-x-0"
-        style={{ top: VALUE_LABEL_HEIGHT - CHART_TOP_PADDING, pointerEvents: 'none' }}
+        className="absolute right-0"
+        style={{ top: VALUE_LABEL_HEIGHT, left: BAR_GAP / 2, pointerEvents: 'none' }}
       >
         <BarChart
           key={counts.join()}
@@ -83,7 +81,8 @@ export function MonthChart({ buckets, selectedMonth, onSelect }: MonthChartProps
           barBorderTopLeftRadius={4}
           barBorderTopRightRadius={4}
           spacing={BAR_GAP}
-          initialSpacing={BAR_GAP / 2}
+          initialSpacing={0}
+          yAxisExtraHeight={0}
           endSpacing={0}
           xAxisThickness={0}
           yAxisThickness={0}
