@@ -4,6 +4,7 @@ import {
   insertNotebookRecords,
   selectNotebookIndex,
 } from '@/database/repositories/notebook-repository';
+import { createImageFileName } from '@/domain/file-name';
 import type { NotebookIndex, NotebookRecords } from '@/domain/notebook';
 import type { FileStorage } from '@/services/file-storage';
 
@@ -11,7 +12,6 @@ import type { BackupRecord, RecordKind } from './backup-format';
 import { type OperationOptions, throwIfCancelled } from './backup-operation';
 import { decodeBase64 } from './base64';
 import { writeFileChunks } from './file-streams';
-import { createImageFileName } from './image-file-name';
 import { type BackupSummary, type ItemBatch, readBackup } from './read-backup';
 
 interface RestoreDependencies {

@@ -10,3 +10,10 @@ export function toSafeFileName(title: string): string {
     .trim();
   return Array.from(words).slice(0, FILE_NAME_MAX_LENGTH).join('').trim() || DEFAULT_FILE_NAME;
 }
+
+const IMAGE_EXTENSION_PATTERN = /\.(?:jpe?g|png|webp|gif|heic|heif|avif)$/i;
+
+/** Takes nothing from the untrusted `sourceName` but a known image extension. */
+export function createImageFileName(id: string, sourceName: string): string {
+  return id + (IMAGE_EXTENSION_PATTERN.exec(sourceName)?.[0].toLowerCase() ?? '.jpg');
+}

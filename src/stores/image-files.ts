@@ -1,3 +1,4 @@
+import { createImageFileName } from '@/domain/file-name';
 import { listImageFileNames } from '@/domain/notebook';
 import { ignoreFailure } from '@/lib/ignore-failure';
 
@@ -5,8 +6,6 @@ import type { ActionContext } from './notebook-state';
 
 /** A form's image: already in the image directory, or a temporary file that Save will copy. */
 export type ImageDraft = { kind: 'stored'; fileName: string } | { kind: 'temporary'; uri: string };
-
-const IMAGE_EXTENSION_PATTERN = /\.(?:jpe?g|png|webp|gif|heic|heif|avif)$/i;
 
 /** Failure leaves an orphan, which `deleteOrphanedImages` removes at the next launch. */
 export async function deleteImageFile(
@@ -33,8 +32,7 @@ export async function commitWithImage<Result>(
   let result: Result;
   try {
     if (draft) {
-      const extension = IMAGE_EXTENSION_PATTERN.exec(draft.uri)?.[0].toLowerCase() ?? '.jpg';
-      fileName = createId() + extension;
+      fileName = createImageFileName(createId(), draft.uri);
       await fileStorage.copyFile(draft.uri, fileStorage.getUri('images', fileName));
     }
     result = await commit(fileName);
