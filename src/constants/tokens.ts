@@ -25,6 +25,7 @@ const lightPalette = {
   headerRaised: '#412A1A',
   perforation: '#F7F1E6',
   chartBar: '#D9BE97',
+  toast: '#412A1A',
 };
 
 export type ColorToken = keyof typeof lightPalette;
@@ -54,6 +55,7 @@ const darkPalette: Palette = {
   headerRaised: '#2B1A10',
   perforation: '#4A3322',
   chartBar: '#6B4E33',
+  toast: '#523B29',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: lightPalette, dark: darkPalette };

@@ -47,7 +47,7 @@ export function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void 
       <Animated.View entering={FadeInDown.duration(TRANSITION_DURATION_MS)}>
         <View
           role="status"
-          className="min-h-12 flex-row items-center gap-2.5 rounded-control bg-headerRaised px-4"
+          className="min-h-12 flex-row items-center gap-2.5 rounded-control bg-toast px-4"
           style={{ boxShadow: FLOATING_SHADOW }}
         >
           {isError && <Icon name="alert" size={20} color="headerAccent" />}
