@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import type { LocalDate } from '@/domain/dates';
 import type { Project } from '@/domain/project';
 import { type Task, TASK_STATUS_LABELS, type TaskStatus } from '@/domain/task';
@@ -14,7 +16,10 @@ import { TaskCard } from './task-card';
 import { TASK_STATUS_ICONS, useTaskCardHandlers } from './use-task-card-handlers';
 
 const EMPTY_COLUMN_COPY: Record<TaskStatus, { title: string; message: string }> = {
-  todo: { title: 'Nothing to do', message: 'Add the next step: a table read, a location, a prop.' },
+  todo: {
+    title: 'Nothing to do',
+    message: 'Add a task, such as a table read or a location to scout.',
+  },
   inProgress: {
     title: 'Nothing in progress',
     message: 'Touch and hold a task in another column to move it here.',
@@ -52,14 +57,23 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps) {
   const { project, status, tasks, today, movedTaskId } = props;
   const navigation = useNavigation();
   const handlers = useTaskCardHandlers();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Task>>(null);
   const movedTaskIndex = tasks.findIndex((task) => task.id === movedTaskId);
   const statusLabel = TASK_STATUS_LABELS[status];
 
   useEffect(() => {
     if (movedTaskIndex === -1) return;
-    void listRef.current?.scrollToIndex({ index: movedTaskIndex, viewPosition: 0.5 });
-  }, [movedTaskIndex]);
+    // The delay lets the editor or menu close, and the list measure the card that it has gained.
+    const timeout = setTimeout(() => {
+      void listRef.current?.scrollToIndex({
+        index: movedTaskIndex,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
+    }, TRANSITION_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [movedTaskIndex, isMotionReduced]);
 
   return (
     <View

@@ -2,48 +2,40 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlay } from '@/components/overlay/use-overlay';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { CARD_GAP } from '@/constants/tokens';
 import { findById } from '@/domain/collections';
-import { getToday } from '@/domain/dates';
 import type { Project } from '@/domain/project';
-import { formatProjectSummary } from '@/domain/project-summary';
 import { calculateProjectProgress } from '@/domain/statistics/project-progress';
 import { TASK_STATUS_LABELS, TASK_STATUSES, type TaskStatus } from '@/domain/task';
 import { groupTasksByStatus } from '@/domain/task-list';
 import { formatNumber } from '@/domain/text';
 import { useToday } from '@/hooks/use-today';
 import type { StackScreenProps } from '@/navigation/routes';
-import { useActions, useNotebook } from '@/stores/notebook-context';
+import { useNotebook } from '@/stores/notebook-context';
 
 import { BoardColumn } from './board-column';
 import { BoardHeader } from './board-header';
 import { ColumnPager } from './column-pager';
 import { useBoardSelection } from './use-board-selection';
+import { useShareSummary } from './use-share-summary';
 
 function ProjectBoard({ project }: { project: Project }) {
   const allTasks = useNotebook((state) => state.tasks);
   const today = useToday();
   const insets = useSafeAreaInsets();
-  const { shareText } = useActions();
-  const { reportFailure } = useOverlay();
   const tasks = useMemo(
     () => allTasks.filter((task) => task.projectId === project.id),
     [allTasks, project.id],
   );
   const columns = useMemo(() => groupTasksByStatus(tasks), [tasks]);
   const { selectedStatus, movedTaskId, selectStatus } = useBoardSelection(tasks);
+  const shareSummary = useShareSummary(project, tasks);
 
   const formatSegmentLabel = (status: TaskStatus) =>
     `${TASK_STATUS_LABELS[status]} ${formatNumber(columns[status].length)}`;
-
-  function shareSummary() {
-    const summary = formatProjectSummary(project, tasks, getToday());
-    void reportFailure(shareText(project.name, summary), 'Couldn’t share the summary. Try again.');
-  }
 
   return (
     <>

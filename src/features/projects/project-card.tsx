@@ -55,8 +55,8 @@ export const ProjectCard = memo(function ProjectCard({
         )}
       </View>
       <ProgressBar percentage={completion ?? 0} color={color} />
-      <View className="min-h-7 flex-row items-center gap-2">
-        <ProjectProgressSummary progress={progress} today={today} className="flex-1" />
+      <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-2">
+        <ProjectProgressSummary progress={progress} today={today} className="shrink" />
         <AvatarRow names={project.collaborators} />
       </View>
     </TouchableCard>

@@ -44,7 +44,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<'Projects'>) {
         <EmptyState
           icon="project"
           title="No projects yet"
-          message="Plan a film from script discussion to shoot prep, and see who is doing what."
+          message="Plan a film with your crew, from script discussion to shoot prep."
           action={{ label: 'Start a project', onPress: addProject }}
         />
       ) : (

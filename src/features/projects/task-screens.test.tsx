@@ -3,7 +3,11 @@ import { Dimensions } from 'react-native';
 
 import type { Task } from '@/domain/task';
 import { dragProgressSlider, renderBoard, withinColumn } from '@test/support/project-screens';
-import { createProjectFixture, createTaskFixture } from '@test/support/record-fixtures';
+import {
+  createDialogueLineFixture,
+  createProjectFixture,
+  createTaskFixture,
+} from '@test/support/record-fixtures';
 import { advanceTime, choose, enterText, press, TODAY } from '@test/support/render-app';
 
 const CARD_NAME = /^Scout the pier/;
@@ -95,6 +99,15 @@ describe('board', () => {
     expect(withinColumn('To do').getByText('Nothing to do')).toBeOnTheScreen();
   });
 
+  it('opens the dialogue lines of the project', async () => {
+    const line = createDialogueLineFixture({ projectId: project.id, text: 'Leave the light on.' });
+    await renderBoard(project, { dialogueLines: [line] });
+
+    await press('Dialogue');
+
+    expect(await screen.findByText('Leave the light on.')).toBeOnTheScreen();
+  });
+
   it('shares the summary as a text file', async () => {
     const device = await renderBoardWithTask({ assignee: 'Mina' });
 
@@ -102,6 +115,24 @@ describe('board', () => {
 
     const sharedText = new TextDecoder().decode(device.sharedFiles[0]?.bytes);
     expect(sharedText).toContain('• Scout the pier\n  Mina · 0%');
+  });
+
+  it('opens one share sheet on a double tap', async () => {
+    const device = await renderBoardWithTask();
+
+    await press('Share summary');
+    await press('Share summary');
+
+    expect(device.sharedFiles).toHaveLength(1);
+  });
+
+  it('shows a message when sharing fails', async () => {
+    const device = await renderBoardWithTask();
+    jest.spyOn(device.services.fileTransfer, 'shareFile').mockRejectedValue(new Error('EIO'));
+
+    await press('Share summary');
+
+    expect(screen.getByText('Couldn’t share the summary. Try again.')).toBeOnTheScreen();
   });
 });
 
