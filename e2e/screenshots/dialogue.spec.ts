@@ -78,3 +78,30 @@ test('empty notebook, validation and long text', async ({ preview, capture }) =>
   await preview.getChoice('All, 1').waitFor();
   await capture('dialogue-list-long-text');
 });
+
+test('project dialogue and a deleted film', async ({ preview, capture }) => {
+  await preview.launch();
+  await preview.openTab('Projects');
+  await preview.press(/^The Last Ferry/);
+  await preview.press('Dialogue');
+  await capture('dialogue-project');
+  await preview.press('Back');
+  await preview.press('Back');
+  await preview.press(/^Showreel/);
+  await preview.press('Dialogue');
+  await capture('dialogue-project-empty');
+  await preview.press('Back');
+  await preview.press('Back');
+
+  await preview.openTab('Collection');
+  await preview.enterText('Search by title', 'casablanca');
+  await preview.press(/^Casablanca/);
+  await preview.getButton('Edit film').waitFor();
+  await preview.press('Delete');
+  await preview.press('Delete film');
+  await openDialoguePane(preview);
+  await preview.choose(/^Excerpt, /);
+  await capture('dialogue-list-film-deleted');
+  await preview.press(/^Rick: /);
+  await capture('dialogue-editor-film-deleted');
+});

@@ -147,6 +147,15 @@ describe('the dialogue editor', () => {
     expect(screen.getByText('Choose the line you’re rewriting.')).toBeOnTheScreen();
   });
 
+  it('reports a missing link in a toast, since its field can be off screen', async () => {
+    await renderDialoguePane();
+    await press('New line');
+
+    await press('Save');
+
+    expect(screen.getByText('Not saved. An excerpt needs a film.')).toBeOnTheScreen();
+  });
+
   it('removes the film error once a film is chosen', async () => {
     await renderDialoguePane();
     await press('New line');
@@ -345,5 +354,51 @@ describe('the tags field', () => {
     await press('Save');
 
     expect(screen.getByText('The tag must be 30 characters or fewer.')).toBeOnTheScreen();
+  });
+});
+
+describe('the dialogue of a project', () => {
+  async function renderProjectDialogue(dialogueLines: DialogueLine[]) {
+    const device = await renderApp({ films: [film], projects: [project], dialogueLines });
+    await openTab('Projects');
+    await press(/^The Last Ferry/);
+    await press('Dialogue');
+    return device;
+  }
+
+  it('lists only the lines of that project', async () => {
+    await renderProjectDialogue([excerpt, rewrite, original]);
+
+    expect(listVisibleSpeakers()).toEqual(['Mara']);
+  });
+
+  it('pre-links a new line to the project', async () => {
+    const device = await renderProjectDialogue([]);
+
+    await press('New line');
+    await enterText('Line', 'Single or return?');
+    await press('Save');
+
+    expect(await readStoredLine(device, 'Single or return?')).toMatchObject({
+      kind: 'original',
+      projectId: project.id,
+    });
+  });
+});
+
+describe('the dialogue of a film', () => {
+  it('pre-links a new line to the film', async () => {
+    const device = await renderApp({ films: [film] });
+    await openTab('Collection');
+    await press(/^Night Harbour/);
+
+    await press('Add line');
+    await enterText('Line', 'The tide keeps time.');
+    await press('Save');
+
+    expect(await readStoredLine(device, 'The tide keeps time.')).toMatchObject({
+      kind: 'excerpt',
+      filmId: film.id,
+    });
   });
 });

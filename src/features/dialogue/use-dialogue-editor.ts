@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useEditor } from '@/components/form/use-editor';
@@ -38,6 +38,17 @@ export function useDialogueEditor(savedLine: DialogueLine | undefined, preset: D
       : createNewLineValues(preset, hasFilms),
   });
   const hasChanges = form.formState.isDirty || isTagInvalid;
+
+  // A failed save focuses an invalid text input, but nothing scrolls to a picker field, so its
+  // inline error can be off screen.
+  const { submitCount } = form.formState;
+  useEffect(() => {
+    if (form.getFieldState('filmId').invalid) {
+      showToast({ message: 'Not saved. An excerpt needs a film.', isError: true });
+    } else if (form.getFieldState('parentId').invalid) {
+      showToast({ message: 'Not saved. A rewrite needs a parent line.', isError: true });
+    }
+  }, [form, showToast, submitCount]);
 
   const editor = useEditor({
     form,
