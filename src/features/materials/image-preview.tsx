@@ -19,7 +19,7 @@ export function ImagePreview({ uri, onReplace }: ImagePreviewProps) {
         contentFit="contain"
         className="rounded-control"
         style={{ aspectRatio: 16 / 9 }}
-        fallback={<MissingPicture hint="Replace it with another one." />}
+        fallback={<MissingPicture />}
       />
       <Chip
         label="Replace"

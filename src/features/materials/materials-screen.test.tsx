@@ -152,6 +152,15 @@ describe('viewer', () => {
     expect(screen.getAllByText(/^Note \d$/, { includeHiddenElements: true })).toHaveLength(3);
   });
 
+  it('opens the linked film', async () => {
+    await openMaterials();
+    await press(/^Still A/);
+
+    await press('Film: Amélie');
+
+    expect(getHeading('Amélie')).toBeOnTheScreen();
+  });
+
   it('opens the grid on the material’s category', async () => {
     await openMaterials();
     await press(/^Still C/);

@@ -82,6 +82,8 @@ export const MaterialDetails = memo(function MaterialDetails({
           <TextButton
             icon="add"
             label="Add a note"
+            // A neighbouring page is visible during a swipe, so it must not look disabled.
+            className="opacity-100"
             disabled={!isInteractive}
             onPress={() => navigation.navigate('MaterialEditor', { materialId: id })}
           />

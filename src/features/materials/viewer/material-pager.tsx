@@ -11,6 +11,7 @@ import { usePaging } from './use-paging';
 
 /** The pager's approximate share of the window's height, used until its first layout. */
 const ESTIMATED_HEIGHT_FRACTION = 0.78;
+const PAGE_GAP = 20;
 
 /** Replacing a material's image changes its key, which resets the page's frame and zoom. */
 function getPageKey({ id, imageUri }: Material): string {
@@ -19,15 +20,15 @@ function getPageKey({ id, imageUri }: Material): string {
 
 interface PageSlotProps {
   pageIndex: number;
-  pageWidth: number;
+  pagePitch: number;
   position: SharedValue<number>;
   isCurrent: boolean;
   children: ReactNode;
 }
 
-function PageSlot({ pageIndex, pageWidth, position, isCurrent, children }: PageSlotProps) {
+function PageSlot({ pageIndex, pagePitch, position, isCurrent, children }: PageSlotProps) {
   const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: (pageIndex - position.get()) * pageWidth }],
+    transform: [{ translateX: (pageIndex - position.get()) * pagePitch }],
   }));
   return (
     <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, style]}>
@@ -50,6 +51,7 @@ export function MaterialPager({ materials, index, onIndexChange }: MaterialPager
     width: window.width,
     height: measuredHeight ?? window.height * ESTIMATED_HEIGHT_FRACTION,
   };
+  const pagePitch = page.width + PAGE_GAP;
 
   const currentMaterial = materials[index];
   const currentKey = currentMaterial && getPageKey(currentMaterial);
@@ -59,7 +61,7 @@ export function MaterialPager({ materials, index, onIndexChange }: MaterialPager
   const { gesture, position } = usePaging({
     index,
     pageCount: materials.length,
-    pageWidth: page.width,
+    pagePitch,
     isEnabled: zoomedKey === null,
     onIndexChange,
   });
@@ -73,7 +75,7 @@ export function MaterialPager({ materials, index, onIndexChange }: MaterialPager
       <PageSlot
         key={key}
         pageIndex={pageIndex}
-        pageWidth={page.width}
+        pagePitch={pagePitch}
         position={position}
         isCurrent={isCurrent}
       >

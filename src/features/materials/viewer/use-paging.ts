@@ -17,7 +17,8 @@ const TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cub
 interface PagingOptions {
   index: number;
   pageCount: number;
-  pageWidth: number;
+  /** The distance between the left edges of two adjacent pages. */
+  pagePitch: number;
   isEnabled: boolean;
   onIndexChange: (index: number) => void;
 }
@@ -26,7 +27,7 @@ interface PagingOptions {
 export function usePaging({
   index,
   pageCount,
-  pageWidth,
+  pagePitch,
   isEnabled,
   onIndexChange,
 }: PagingOptions) {
@@ -47,11 +48,11 @@ export function usePaging({
     .failOffsetY([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])
     .onChange(({ changeX }) => {
       const isOverscrolled = position.get() < 0 || position.get() > lastIndex;
-      const change = (changeX / pageWidth) * (isOverscrolled ? OVERSCROLL_FACTOR : 1);
+      const change = (changeX / pagePitch) * (isOverscrolled ? OVERSCROLL_FACTOR : 1);
       position.set(clamp(position.get() - change, index - 1, index + 1));
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const travel = (translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
+      const travel = (translationX + velocityX * PROJECTION_SECONDS) / pagePitch;
       const step = isCompleted && Math.abs(travel) > PAGE_TURN_FRACTION ? -Math.sign(travel) : 0;
       const targetIndex = clamp(index + step, 0, lastIndex);
       position.set(withTiming(targetIndex, TIMING));
