@@ -141,10 +141,11 @@ test.describe('viewer gestures', () => {
 
   test.use({ hasTouch: true });
 
-  test.beforeEach(async ({ preview }) => {
+  test.beforeEach(async ({ page, preview }) => {
     await preview.launch();
     await preview.openTab('Materials');
     await preview.press(new RegExp(`^${TITLE}`));
+    await getViewerImage(page, TITLE).waitFor();
     await preview.waitUntilSettled();
   });
 
