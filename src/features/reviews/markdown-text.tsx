@@ -38,7 +38,10 @@ function getTextVariant(ancestors: ASTNode[]): TextVariant {
 }
 
 /** Each face is a family of its own. No bold italic is bundled, so bold takes precedence. */
-function getProseFontFamily(ancestors: ASTNode[]): string {
+function getFontFamily(ancestors: ASTNode[]): string {
+  if (getTextVariant(ancestors) !== 'prose') {
+    return hasAncestor(ancestors, 'em') ? FONT_FAMILIES.serifItalic : FONT_FAMILIES.display;
+  }
   if (hasAncestor(ancestors, 'strong')) return FONT_FAMILIES.serifBold;
   // Emphasis inside a quotation, which is italic, is set upright.
   const isItalic = hasAncestor(ancestors, 'em') !== hasAncestor(ancestors, 'blockquote');
@@ -46,13 +49,12 @@ function getProseFontFamily(ancestors: ASTNode[]): string {
 }
 
 const renderText: RenderFunction = ({ key, content }, _children, ancestors) => {
-  const variant = getTextVariant(ancestors);
   return (
     <Text
       key={key}
-      variant={variant}
+      variant={getTextVariant(ancestors)}
       style={[
-        variant === 'prose' && { fontFamily: getProseFontFamily(ancestors) },
+        { fontFamily: getFontFamily(ancestors) },
         hasAncestor(ancestors, 's') && { textDecorationLine: 'line-through' },
       ]}
     >

@@ -25,7 +25,7 @@ export interface ReviewDraftState extends ReviewFields {
 type ReviewActions = Pick<NotebookActions, 'saveReview' | 'deleteReview'>;
 type DraftSource = ReviewFields & Pick<ReviewDraftState, 'reviewId' | 'wordCount'>;
 
-/** The text in the writer and its persistence. It holds no React state, so typing renders nothing. */
+/** The text in the writer and its persistence. Components subscribe to single fields of `store`. */
 function createDraft(source: DraftSource, actions: ReviewActions) {
   const isNew = source.reviewId === null;
   const store = createStore<ReviewDraftState>(() => ({
