@@ -73,8 +73,6 @@ test('a first review', async ({ preview, capture }) => {
   await preview.press('Preview');
   await capture('writer-preview-markdown');
   await preview.press('Edit');
-  await preview.enterText('Review', 'Too long. '.repeat(10_001));
-  await capture('writer-body-limit');
 
   await preview.enterText('Title', `${LONGEST_TITLE} again`);
   await expect(preview.getText('Title not saved')).toBeVisible();
@@ -86,6 +84,10 @@ test('a first review', async ({ preview, capture }) => {
   await preview.press('Back');
   await preview.getButton(/^What the lighthouse/).waitFor();
   await capture('reviews-long-title');
+
+  await preview.press(/^What the lighthouse/);
+  await preview.enterText('Review', 'Too long. '.repeat(10_001));
+  await capture('writer-body-limit');
 });
 
 test('a failed save', async ({ preview, capture }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ReviewCard } from '@/components/review-card';
 import { EmptyState, NoMatchesState } from '@/components/ui/empty-state';
@@ -12,6 +12,9 @@ import { useReviewList } from './use-review-list';
 import { useReviewMenu } from './use-review-menu';
 import { WritingHeader, type WritingPaneProps } from '../writing/writing-header';
 
+/** Below this window width, at the default text size, the overline would truncate the word total. */
+const WORD_TOTAL_MIN_WIDTH = 360;
+
 export function ReviewsPane({ filter, updateFilter }: WritingPaneProps) {
   const navigation = useNavigation();
   const openMenu = useReviewMenu();
@@ -20,6 +23,8 @@ export function ReviewsPane({ filter, updateFilter }: WritingPaneProps) {
     reviewStatus,
     query,
   );
+  const { width, fontScale } = useWindowDimensions();
+  const showsWordTotal = wordCount > 0 && width / fontScale >= WORD_TOTAL_MIN_WIDTH;
   const openNewReview = () => navigation.navigate('ReviewWriter');
 
   return (
@@ -29,7 +34,7 @@ export function ReviewsPane({ filter, updateFilter }: WritingPaneProps) {
         updateFilter={updateFilter}
         overline={joinDetails([
           formatCount(reviewCount, 'review'),
-          wordCount > 0 && formatCount(wordCount, 'word'),
+          showsWordTotal && formatCount(wordCount, 'word'),
         ])}
         searchLabel="Search by title, film or tag"
         addLabel="New review"
