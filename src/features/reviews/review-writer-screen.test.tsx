@@ -273,7 +273,7 @@ describe('preview', () => {
   ])('shows %s as typed', async (_name, body) => {
     await previewBody(body);
 
-    expect(screen.getByText(body, { collapseWhitespace: false })).toBeVisible();
+    expect(screen.getByText(body, { normalizer: (text) => text })).toBeVisible();
   });
 
   it('mounts only the first blocks of a long review', async () => {
