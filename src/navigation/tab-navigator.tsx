@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
@@ -17,6 +18,9 @@ import { playHaptic } from '@/lib/haptics';
 
 import type { TabParams } from './routes';
 
+/** Below this width, "Collection" does not fit its tab at the usual label size. */
+const NARROW_SCREEN_WIDTH = 360;
+
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const TAB_ICONS: Record<keyof TabParams, { idle: IconName; selected: IconName }> = {
@@ -30,6 +34,7 @@ const TAB_ICONS: Record<keyof TabParams, { idle: IconName; selected: IconName }>
 export function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {
     return {
@@ -42,7 +47,7 @@ export function TabNavigator() {
       tabBarLabelStyle: {
         fontFamily: FONT_FAMILIES.sansSemiBold,
         fontWeight: 'normal',
-        fontSize: 11,
+        fontSize: isNarrowScreen ? 10 : 11,
         lineHeight: 15,
       },
       tabBarStyle: {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { PALETTES } from '@/constants/tokens';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { Button } from './button';
 import { Icon } from './icon';
@@ -11,6 +12,8 @@ import { createPerforationPath } from './perforations';
 import { Text } from './text';
 import { useColors, useThemeScheme } from './theme-scope';
 
+/** Below this height, the usual top margin would push the button out of view. */
+const SHORT_SCREEN_HEIGHT = 640;
 const STRIP_HOLES = createPerforationPath(8, 6, 10, 20.3) + createPerforationPath(8, 76, 10, 20.3);
 
 /** Three frames of film, with `icon` in the exposed one. */
@@ -48,10 +51,14 @@ interface EmptyStateProps {
 
 /** Fills the space of a list that has nothing to show, or of a screen that failed. */
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="items-center gap-1.5 px-8 pb-8 pt-12"
+      contentContainerClassName={mergeClassNames(
+        'items-center gap-1.5 px-8 pb-8',
+        isShortScreen ? 'pt-3' : 'pt-12',
+      )}
     >
       <FilmStripArt icon={icon} />
       <Text role="heading" variant="heading" className="text-center">
