@@ -30,7 +30,11 @@ export function createOverlayStore() {
         if (store.getState().sheet?.id === id) store.setState({ sheet: null });
         resolve(result);
       };
-      store.setState({ sheet: { id, content: renderContent(close), dismiss: () => close() } });
+      // An earlier toast would cover the sheet's buttons.
+      store.setState({
+        toast: null,
+        sheet: { id, content: renderContent(close), dismiss: () => close() },
+      });
     });
   }
 

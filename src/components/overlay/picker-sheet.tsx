@@ -32,7 +32,8 @@ export function PickerSheet<Item extends { id: string }>(props: PickerSheetProps
   const { title, searchLabel, items, selectedId, noneLabel, onSelect } = props;
   const [query, setQuery] = useState('');
   const matchingItems = useSearch(items, props.getSearchText, query);
-  const canClear = noneLabel !== undefined && selectedId !== null && query === '';
+  const isSearching = query.trim() !== '';
+  const canClear = noneLabel !== undefined && selectedId !== null && !isSearching;
 
   return (
     <View
@@ -62,9 +63,11 @@ export function PickerSheet<Item extends { id: string }>(props: PickerSheetProps
           ) : null
         }
         ListEmptyComponent={
-          <Text color="textMuted" className="py-6 text-center">
-            {query.trim() === '' ? props.emptyMessage : 'Nothing matches this search.'}
-          </Text>
+          props.renderFooter && isSearching ? null : (
+            <Text color="textMuted" className="py-6 text-center">
+              {isSearching ? 'Nothing matches this search.' : props.emptyMessage}
+            </Text>
+          )
         }
         ListFooterComponent={<>{props.renderFooter?.(query)}</>}
       />

@@ -37,7 +37,14 @@ export function HeaderTitle({ overline, title, actions }: HeaderTitleProps) {
         <Text variant="overline" color="headerAccent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {overline}
         </Text>
-        <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={title.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {title}
         </Text>
       </View>

@@ -28,7 +28,7 @@ function describeDeletion(
 export function useFilmCommands() {
   const actions = useActions();
   const readNotebook = useNotebookReader();
-  const { confirm, reportFailure, showToast, hideToast } = useOverlay();
+  const { confirm, reportFailure, showToast } = useOverlay();
 
   return useMemo(
     () => ({
@@ -51,7 +51,6 @@ export function useFilmCommands() {
       },
 
       deleteFilm: async (film: Film) => {
-        hideToast();
         const isConfirmed = await confirm({
           icon: 'delete',
           title: `Delete “${film.title}”?`,
@@ -63,6 +62,6 @@ export function useFilmCommands() {
           await reportFailure(actions.deleteFilm(film.id), 'Couldn’t delete the film. Try again.');
       },
     }),
-    [actions, readNotebook, confirm, reportFailure, showToast, hideToast],
+    [actions, readNotebook, confirm, reportFailure, showToast],
   );
 }
