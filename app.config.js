@@ -1,7 +1,6 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
-const withDataExtractionRules = require('./plugins/with-data-extraction-rules');
 
 const APPLICATION_ID = 'app.movienotes.notebook';
 const BRAND_BACKGROUND_COLOR = '#2B1A10';
@@ -63,6 +62,6 @@ module.exports = {
         backgroundColor: BRAND_BACKGROUND_COLOR,
       },
     ],
-    withDataExtractionRules,
+    require.resolve('./plugins/with-data-extraction-rules'),
   ],
 };

@@ -12,11 +12,10 @@ export function useOverlay() {
   if (!overlay) throw new Error('OverlayContext has no provider');
 
   return useMemo(() => {
-    const { openSheet, showToast, hideToast } = overlay;
+    const { openSheet, showToast } = overlay;
     return {
       openSheet,
       showToast,
-      hideToast,
 
       confirm: async (options: ConfirmOptions): Promise<boolean> =>
         (await openSheet<boolean>((close) => <ConfirmSheet {...options} close={close} />)) === true,

@@ -8,7 +8,7 @@ import { useImportFlow } from './use-import-flow';
 
 /** Starts the flows of Settings, one at a time, so that a double tap cannot start two. */
 export function useDataFlows() {
-  const { openSheet, showToast, hideToast } = useOverlay();
+  const { openSheet, showToast } = useOverlay();
   const runExportFlow = useExportFlow();
   const runImportFlow = useImportFlow();
   const isRunningRef = useRef(false);
@@ -33,8 +33,6 @@ export function useDataFlows() {
   function startFlow(runFlow: () => Promise<void>) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    // An earlier flow's toast would cover this one's buttons.
-    hideToast();
     void runFlow().finally(() => {
       isRunningRef.current = false;
     });
