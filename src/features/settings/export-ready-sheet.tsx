@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { BackupFile } from '@/backup/write-backup';
 import { SheetBody } from '@/components/overlay/sheet-body';
 import { Button } from '@/components/ui/button';
+import { Notice, type NoticeProps } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useActions, useServices } from '@/stores/notebook-context';
 
 import { describeMissingImages, formatFileSize } from './backup-text';
-import { Notice, type NoticeProps } from './notice';
 
 type Destination = 'shareSheet' | 'directory';
 

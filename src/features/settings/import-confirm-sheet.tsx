@@ -11,12 +11,11 @@ import type { BackupSummary } from '@/backup/read-backup';
 import type { CloseSheet } from '@/components/overlay/overlay-store';
 import { SheetBody } from '@/components/overlay/sheet-body';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { formatDate, toLocalDate } from '@/domain/dates';
 import { formatCount, formatNumber } from '@/domain/text';
 import { useNotebook } from '@/stores/notebook-context';
-
-import { Notice } from './notice';
 
 const KIND_LABELS: Record<RecordKind, string> = {
   films: 'Films',

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
-import type { Tone } from '@/components/ui/badge';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { useColors } from '@/components/ui/theme-scope';
+import type { Tone } from './badge';
+import { Icon } from './icon';
+import { Text } from './text';
+import { useColors } from './theme-scope';
 
 export interface NoticeProps {
   tone: Tone;
   message: string;
 }
 
-/** A tinted remark inside a sheet. */
+/** A tinted remark inside a sheet or a form. */
 export function Notice({ tone, message }: NoticeProps) {
   return (
     <View
