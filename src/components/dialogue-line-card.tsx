@@ -2,8 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { findById } from '@/domain/collections';
 import { DIALOGUE_KIND_LABELS, type DialogueKind, type DialogueLine } from '@/domain/dialogue-line';
-import { findLinkedRecord, findMissingLink, listRewrites } from '@/domain/dialogue-links';
+import { findMissingLink, listRewrites } from '@/domain/dialogue-links';
 import { formatTags } from '@/domain/tags';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { StackParams } from '@/navigation/routes';
@@ -56,9 +57,9 @@ export function ScreenplayText({ line, numberOfLines }: ScreenplayTextProps) {
 
 /** Resolves the links of `line` to the text that its card shows. */
 function useLinkLabels(line: DialogueLine) {
-  const film = useNotebook((state) => findLinkedRecord(state.films, line.filmId));
-  const project = useNotebook((state) => findLinkedRecord(state.projects, line.projectId));
-  const parent = useNotebook((state) => findLinkedRecord(state.dialogueLines, line.parentId));
+  const film = useNotebook((state) => findById(state.films, line.filmId));
+  const project = useNotebook((state) => findById(state.projects, line.projectId));
+  const parent = useNotebook((state) => findById(state.dialogueLines, line.parentId));
   const rewriteCount = useNotebook((state) => listRewrites(state.dialogueLines, line.id).length);
   const missingLink = findMissingLink(line);
   const filmLabel = missingLink === 'filmId' ? 'Film deleted' : film?.title;

@@ -2,11 +2,24 @@ interface Identified {
   id: string;
 }
 
+// Every visible row looks up its links on each store update. Arrays are replaced rather than
+// mutated, so an index is valid for as long as the array that it is keyed by.
+const indexesByIdCache = new WeakMap<readonly Identified[], Map<string, number>>();
+
+/** Takes constant time after the first call for the same `items`, which must not be mutated. */
 export function findById<Item extends Identified>(
   items: readonly Item[],
   id: string | null | undefined,
 ): Item | undefined {
-  return id == null ? undefined : items.find((item) => item.id === id);
+  if (id == null) return undefined;
+  let indexesById = indexesByIdCache.get(items);
+  if (!indexesById) {
+    indexesById = new Map();
+    for (const [index, item] of items.entries()) indexesById.set(item.id, index);
+    indexesByIdCache.set(items, indexesById);
+  }
+  const index = indexesById.get(id);
+  return index === undefined ? undefined : items[index];
 }
 
 /** Like `findById`, for an `id` that must exist. */

@@ -3,27 +3,10 @@ import type { DialogueLine } from './dialogue-line';
 
 type Lines = readonly DialogueLine[];
 
-// Every visible card looks up its links on each store update. The store replaces an array rather
-// than mutating it, so an index is valid for as long as the array that it is keyed by.
-const indexesByIdCache = new WeakMap<readonly { id: string }[], Map<string, number>>();
+// Every visible card counts its rewrites. Keyed by the array, as the index of `findById` is.
 const rewritesByParentIdCache = new WeakMap<Lines, Map<string | null, Lines>>();
 
 const NO_LINES: Lines = [];
-
-/** Like `findById`, in constant time after the first call for `records`. */
-export function findLinkedRecord<Item extends { id: string }>(
-  records: readonly Item[],
-  id: string | null,
-): Item | undefined {
-  if (id === null) return undefined;
-  let indexesById = indexesByIdCache.get(records);
-  if (!indexesById) {
-    indexesById = new Map(records.map((record, index) => [record.id, index]));
-    indexesByIdCache.set(records, indexesById);
-  }
-  const index = indexesById.get(id);
-  return index === undefined ? undefined : records[index];
-}
 
 /** Lists the direct rewrites of `lineId`. The result is stable for the same `lines`. */
 export function listRewrites(lines: Lines, lineId: string): Lines {

@@ -10,8 +10,9 @@ import type { IconName } from '@/components/ui/icon-names';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { findById } from '@/domain/collections';
 import { DIALOGUE_KIND_LABELS, type DialogueKind, type DialogueLine } from '@/domain/dialogue-line';
-import { findLinkedRecord, listParentCandidates } from '@/domain/dialogue-links';
+import { listParentCandidates } from '@/domain/dialogue-links';
 import { getDialogueSearchText } from '@/domain/dialogue-list';
 import type { NotebookIndex } from '@/domain/notebook';
 import { joinDetails } from '@/domain/text';
@@ -27,7 +28,7 @@ const KIND_ICONS: Record<DialogueKind, IconName> = {
 /** Formats the kind of `line` with its film or project: "Excerpt · Casablanca". */
 function formatLineSource({ films, projects }: NotebookIndex, line: DialogueLine): string {
   const sourceName =
-    findLinkedRecord(films, line.filmId)?.title ?? findLinkedRecord(projects, line.projectId)?.name;
+    findById(films, line.filmId)?.title ?? findById(projects, line.projectId)?.name;
   return joinDetails([DIALOGUE_KIND_LABELS[line.kind], sourceName]);
 }
 
@@ -65,7 +66,7 @@ interface ParentLineFieldProps {
 
 /** Shows the parent of a Rewrite in full, and picks another from the lines that form no cycle. */
 export function ParentLineField({ lineId, parentId, error, onChange }: ParentLineFieldProps) {
-  const parent = useNotebook((state) => findLinkedRecord(state.dialogueLines, parentId));
+  const parent = useNotebook((state) => findById(state.dialogueLines, parentId));
   const readNotebook = useNotebookReader();
   const { openSheet } = useOverlay();
 

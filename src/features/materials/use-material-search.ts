@@ -1,5 +1,6 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
+import { findById } from '@/domain/collections';
 import type { Material } from '@/domain/material';
 import { useSearch } from '@/hooks/use-search';
 import { useNotebook } from '@/stores/notebook-context';
@@ -8,10 +9,9 @@ import { useNotebook } from '@/stores/notebook-context';
 export function useMaterialSearch(query: string) {
   const materials = useNotebook((state) => state.materials);
   const films = useNotebook((state) => state.films);
-  const filmTitles = useMemo(() => new Map(films.map(({ id, title }) => [id, title])), [films]);
   const getFilmTitle = useCallback(
-    ({ filmId }: Material) => (filmId === null ? undefined : filmTitles.get(filmId)),
-    [filmTitles],
+    ({ filmId }: Material) => findById(films, filmId)?.title,
+    [films],
   );
   const getSearchText = useCallback(
     (material: Material) =>

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import type { FilterOption } from '@/components/ui/filter-chips';
-import { countWhere } from '@/domain/collections';
+import { countWhere, findById } from '@/domain/collections';
 import {
   REVIEW_STATUS_LABELS,
   REVIEW_STATUSES,
@@ -17,11 +17,7 @@ export function useReviewList(status: ReviewStatus | null, query: string) {
   const reviews = useNotebook((state) => state.reviews);
   const films = useNotebook((state) => state.films);
 
-  const getFilm = useMemo(() => {
-    const filmsById = new Map(films.map((film) => [film.id, film]));
-    return ({ filmId }: ReviewSummary) => (filmId === null ? undefined : filmsById.get(filmId));
-  }, [films]);
-
+  const getFilm = useCallback(({ filmId }: ReviewSummary) => findById(films, filmId), [films]);
   const getSearchText = useCallback(
     (review: ReviewSummary) =>
       [review.title, getFilm(review)?.title, formatTags(review.tags)].join(' '),
