@@ -1,10 +1,9 @@
-import { useRef } from 'react';
-
 import { findById } from '@/domain/collections';
 import { getToday } from '@/domain/dates';
 import type { Film } from '@/domain/film';
 import { createFilmFormSchema, hasSameTitleAndYear } from '@/domain/film';
 import { joinDetails } from '@/domain/text';
+import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useActions, useNotebook } from '@/stores/notebook-context';
 
 import { PickerSheet } from './overlay/picker-sheet';
@@ -35,7 +34,7 @@ function AddFilmRow({ title, onAdd }: AddFilmRowProps) {
   const films = useNotebook((state) => state.films);
   const { saveFilm } = useActions();
   const { reportFailure } = useOverlay();
-  const isSavingRef = useRef(false);
+  const runSingleFlight = useSingleFlight();
   const { data: fields } = createFilmFormSchema(getToday()).safeParse({
     title,
     year: '',
@@ -43,19 +42,18 @@ function AddFilmRow({ title, onAdd }: AddFilmRowProps) {
   });
   if (!fields || films.some((film) => hasSameTitleAndYear(film, fields))) return null;
 
-  const addFilm = async () => {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    const saving = saveFilm(null, fields, null).then((film) => onAdd(film.id));
-    isSavingRef.current = await reportFailure(saving, 'Couldn’t add the film. Try again.');
-  };
+  const addFilm = () =>
+    reportFailure(
+      saveFilm(null, fields, null).then((film) => onAdd(film.id)),
+      'Couldn’t add the film. Try again.',
+    );
 
   return (
     <OptionRow
       icon="add"
       label={`Add “${fields.title}”`}
       detail="To your collection, as watched today"
-      onPress={() => void addFilm()}
+      onPress={() => void runSingleFlight(addFilm)}
     />
   );
 }

@@ -6,14 +6,15 @@ import { formatLastEdited } from '@/domain/dates';
 import type { Film } from '@/domain/film';
 import { REVIEW_STATUS_LABELS, type ReviewStatus, type ReviewSummary } from '@/domain/review';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useLongPressMenu } from '@/hooks/use-long-press-menu';
 
+import type { MenuOptions } from './overlay/menu-sheet';
 import { Poster } from './poster/poster';
 import { Badge, type Tone } from './ui/badge';
 import { TouchableCard } from './ui/card';
 import { Text } from './ui/text';
 
 const STATUS_TONES: Record<ReviewStatus, Tone> = { draft: 'accent', finished: 'success' };
-const MENU_ACTIONS = [{ name: 'longpress', label: 'Review options' }];
 const CLOCK_INTERVAL_MS = 60_000;
 
 function subscribeToClock(onChange: () => void) {
@@ -27,7 +28,8 @@ interface ReviewCardProps {
   film?: Film;
   /** Shows only the title and one line of details. */
   isCompact?: boolean;
-  onOpenMenu?: (review: ReviewSummary) => void;
+  /** Must be a stable function. */
+  buildMenu?: (review: ReviewSummary) => MenuOptions;
 }
 
 /** A review in a list. Pressing it opens the writer. */
@@ -35,7 +37,7 @@ export const ReviewCard = memo(function ReviewCard({
   review,
   film,
   isCompact = false,
-  onOpenMenu,
+  buildMenu,
 }: ReviewCardProps) {
   const navigation = useNavigation();
   const lastEdited = useSyncExternalStore(subscribeToClock, () =>
@@ -45,7 +47,7 @@ export const ReviewCard = memo(function ReviewCard({
   const details = joinDetails([formatCount(review.wordCount, 'word'), lastEdited]);
   const label = [review.title, film?.title, statusLabel, details].filter(Boolean).join(', ');
   const openWriter = () => navigation.navigate('ReviewWriter', { reviewId: review.id });
-  const openMenu = onOpenMenu && (() => onOpenMenu(review));
+  const menuProps = useLongPressMenu(buildMenu?.(review));
 
   if (isCompact) {
     return (
@@ -63,11 +65,9 @@ export const ReviewCard = memo(function ReviewCard({
   return (
     <TouchableCard
       aria-label={label}
-      accessibilityActions={openMenu && MENU_ACTIONS}
       className="gap-2.5 py-3.5"
-      onAccessibilityAction={openMenu}
-      onLongPress={openMenu}
       onPress={openWriter}
+      {...menuProps}
     >
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1">

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-
+import { useSingleFlight } from '@/hooks/use-single-flight';
 import type { ImageSource } from '@/services/image-picker';
 import { useActions, useServices } from '@/stores/notebook-context';
 
@@ -18,7 +17,7 @@ export function useImagePicker() {
   const { imagePicker } = useServices();
   const { prepareImage } = useActions();
   const { openSheet, showToast } = useOverlay();
-  const isPickingRef = useRef(false);
+  const runSingleFlight = useSingleFlight();
 
   async function chooseSource(): Promise<ImageSource | undefined> {
     const isLibraryDenied = (await imagePicker.getPermission('library')) === 'denied';
@@ -51,17 +50,15 @@ export function useImagePicker() {
     return image && prepareImage(image);
   }
 
-  return async (source?: ImageSource): Promise<string | null> => {
-    if (isPickingRef.current) return null;
-    isPickingRef.current = true;
+  async function pickImage(source?: ImageSource): Promise<string | null> {
     try {
       const chosenSource = source ?? (await chooseSource());
       return chosenSource ? await pickFromSource(chosenSource) : null;
     } catch {
       showToast({ message: 'Couldn’t open that picture. Try another one.', isError: true });
       return null;
-    } finally {
-      isPickingRef.current = false;
     }
-  };
+  }
+
+  return async (source?: ImageSource) => (await runSingleFlight(() => pickImage(source))) ?? null;
 }

@@ -6,6 +6,14 @@ import type { OverlayStore } from './overlay-store';
 
 export const OverlayContext = createContext<OverlayStore | null>(null);
 
+interface DeleteOptions {
+  /** The kind of record, for the button ("Delete film") and the failure message. */
+  noun: string;
+  title: string;
+  message: string;
+  onDelete: () => Promise<unknown>;
+}
+
 /** Returns stable functions that present sheets and toasts. */
 export function useOverlay() {
   const overlay = use(OverlayContext);
@@ -13,26 +21,41 @@ export function useOverlay() {
 
   return useMemo(() => {
     const { openSheet, showToast } = overlay;
-    return {
-      openSheet,
-      showToast,
 
-      confirm: async (options: ConfirmOptions): Promise<boolean> =>
-        (await openSheet<boolean>((close) => <ConfirmSheet {...options} close={close} />)) === true,
+    async function confirm(options: ConfirmOptions): Promise<boolean> {
+      const result = await openSheet<boolean>((close) => (
+        <ConfirmSheet {...options} close={close} />
+      ));
+      return result === true;
+    }
 
-      showMenu: (options: MenuOptions): void =>
-        void openSheet((close) => <MenuSheet {...options} close={close} />),
+    function showMenu(options: MenuOptions): void {
+      void openSheet((close) => <MenuSheet {...options} close={close} />);
+    }
 
-      /** Awaits `operation`. On failure it shows `failureMessage` and resolves to false. */
-      reportFailure: async (operation: Promise<unknown>, failureMessage: string) => {
-        try {
-          await operation;
-          return true;
-        } catch {
-          showToast({ message: failureMessage, isError: true });
-          return false;
-        }
-      },
-    };
+    /** Awaits `operation`. On failure it shows `failureMessage` and resolves to false. */
+    async function reportFailure(operation: Promise<unknown>, failureMessage: string) {
+      try {
+        await operation;
+        return true;
+      } catch {
+        showToast({ message: failureMessage, isError: true });
+        return false;
+      }
+    }
+
+    /** Asks, runs `onDelete` and reports a failure. Resolves to whether the record was deleted. */
+    async function confirmDelete({ noun, title, message, onDelete }: DeleteOptions) {
+      const isConfirmed = await confirm({
+        icon: 'delete',
+        title,
+        message,
+        confirmLabel: `Delete ${noun}`,
+        isDestructive: true,
+      });
+      return isConfirmed && reportFailure(onDelete(), `Couldn’t delete the ${noun}. Try again.`);
+    }
+
+    return { openSheet, showToast, confirm, showMenu, reportFailure, confirmDelete };
   }, [overlay]);
 }

@@ -6,13 +6,13 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { FILM_STATUS_STYLES } from '@/components/film-status';
-import { useOverlay } from '@/components/overlay/use-overlay';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/components/ui/icon-names';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SOLID_COLORS } from '@/constants/tokens';
 import { type Film, FILM_STATUS_LABELS, FILM_STATUSES } from '@/domain/film';
+import { useLongPressMenu } from '@/hooks/use-long-press-menu';
 
 import { describeFilmRow, FilmRowContent } from './film-row-content';
 import { useFilmCommands } from './use-film-commands';
@@ -79,8 +79,8 @@ export const SwipeableFilmRow = memo(function SwipeableFilmRow({
   setSwipedFilmId,
 }: SwipeableFilmRowProps) {
   const navigation = useNavigation();
-  const { showMenu } = useOverlay();
   const actions = useRowActions(film);
+  const menuProps = useLongPressMenu({ title: film.title, items: actions });
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // Closes the row once it is no longer the swiped one, which includes being recycled.
@@ -117,17 +117,12 @@ export const SwipeableFilmRow = memo(function SwipeableFilmRow({
     >
       <Touchable
         aria-label={describeFilmRow(film)}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
         className="bg-background active:bg-surfaceMuted active:opacity-100"
         onPress={() => {
           if (!isSwiped) navigation.navigate('FilmDetail', { filmId: film.id });
         }}
-        onLongPress={() => {
-          if (!isSwiped) showMenu({ title: film.title, items: actions });
-        }}
+        {...menuProps}
+        onLongPress={isSwiped ? undefined : menuProps.onLongPress}
       >
         <FilmRowContent film={film} />
       </Touchable>

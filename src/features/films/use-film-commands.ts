@@ -28,7 +28,7 @@ function describeDeletion(
 export function useFilmCommands() {
   const actions = useActions();
   const readNotebook = useNotebookReader();
-  const { confirm, reportFailure, showToast } = useOverlay();
+  const { confirmDelete, reportFailure, showToast } = useOverlay();
 
   return useMemo(
     () => ({
@@ -50,18 +50,14 @@ export function useFilmCommands() {
         }
       },
 
-      deleteFilm: async (film: Film) => {
-        const isConfirmed = await confirm({
-          icon: 'delete',
+      deleteFilm: (film: Film) =>
+        confirmDelete({
+          noun: 'film',
           title: `Delete “${film.title}”?`,
           message: describeDeletion(film.id, readNotebook()),
-          confirmLabel: 'Delete film',
-          isDestructive: true,
-        });
-        if (isConfirmed)
-          await reportFailure(actions.deleteFilm(film.id), 'Couldn’t delete the film. Try again.');
-      },
+          onDelete: () => actions.deleteFilm(film.id),
+        }),
     }),
-    [actions, readNotebook, confirm, reportFailure, showToast],
+    [actions, readNotebook, confirmDelete, reportFailure, showToast],
   );
 }

@@ -27,7 +27,7 @@ export function CategoriesScreen({ navigation }: StackScreenProps<'Categories'>)
   const materials = useNotebook((state) => state.materials);
   const { categories, uncategorisedCount } = useCountedCategories(materials);
   const { deleteCategory } = useActions();
-  const { confirm, openSheet, reportFailure } = useOverlay();
+  const { confirmDelete, openSheet } = useOverlay();
 
   function openNameSheet(category?: Category) {
     void openSheet((close) => <CategoryNameSheet category={category} close={close} />);
@@ -37,16 +37,13 @@ export function CategoriesScreen({ navigation }: StackScreenProps<'Categories'>)
     navigation.popTo('Tabs', { screen: 'Materials', params: { categoryId } });
   }
 
-  async function confirmAndDelete({ id, name, materialCount }: CountedCategory) {
-    const isConfirmed = await confirm({
-      icon: 'delete',
+  function confirmAndDelete({ id, name, materialCount }: CountedCategory) {
+    return confirmDelete({
+      noun: 'category',
       title: `Delete “${name}”?`,
       message: describeDeletion(materialCount),
-      confirmLabel: 'Delete category',
-      isDestructive: true,
+      onDelete: () => deleteCategory(id),
     });
-    if (!isConfirmed) return;
-    await reportFailure(deleteCategory(id), 'Couldn’t delete the category. Try again.');
   }
 
   const isEmpty = categories.length === 0;

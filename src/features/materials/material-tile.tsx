@@ -1,18 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useOverlay } from '@/components/overlay/use-overlay';
 import { StoredPicture } from '@/components/stored-picture';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Material } from '@/domain/material';
 import { joinDetails } from '@/domain/text';
+import { useLongPressMenu } from '@/hooks/use-long-press-menu';
 
 const IMAGE_STYLE = { aspectRatio: 1.4 };
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'edit', label: 'Edit' },
-  { name: 'delete', label: 'Delete' },
-];
 
 /** Half of the gap between the grid's columns. */
 export const TILE_PADDING = 4;
@@ -32,32 +28,23 @@ export const MaterialTile = memo(function MaterialTile({
   onEdit,
   onDelete,
 }: MaterialTileProps) {
-  const { showMenu } = useOverlay();
   const { title, timecode, shotType } = material;
   const details = joinDetails([filmTitle, shotType]);
-
-  function showActions() {
-    showMenu({
-      title,
-      items: [
-        { label: 'Edit', icon: 'edit', onPress: () => onEdit(material) },
-        { label: 'Delete', icon: 'delete', isDestructive: true, onPress: () => onDelete(material) },
-      ],
-    });
-  }
+  const menuProps = useLongPressMenu({
+    title,
+    items: [
+      { label: 'Edit', icon: 'edit', onPress: () => onEdit(material) },
+      { label: 'Delete', icon: 'delete', isDestructive: true, onPress: () => onDelete(material) },
+    ],
+  });
 
   return (
     <Touchable
       aria-label={[title, filmTitle, shotType, timecode].filter(Boolean).join(', ')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        if (actionName === 'edit') onEdit(material);
-        if (actionName === 'delete') onDelete(material);
-      }}
       className="pb-3.5"
       style={{ paddingHorizontal: TILE_PADDING }}
       onPress={() => onOpen(material)}
-      onLongPress={showActions}
+      {...menuProps}
     >
       <View className="mb-1.5">
         <StoredPicture fileName={material.imageUri} className="rounded-image" style={IMAGE_STYLE} />

@@ -9,7 +9,7 @@ import { useActions, useNotebookReader } from '@/stores/notebook-context';
 export function useReviewCommands() {
   const { shareText } = useActions();
   const readNotebook = useNotebookReader();
-  const { confirm, reportFailure } = useOverlay();
+  const { confirmDelete, reportFailure } = useOverlay();
 
   return useMemo(() => {
     async function sendReview(loadFields: () => Promise<ReviewFields> | ReviewFields) {
@@ -22,23 +22,19 @@ export function useReviewCommands() {
       shareReview: (loadFields: () => Promise<ReviewFields> | ReviewFields) =>
         reportFailure(sendReview(loadFields), 'Couldn’t share the review. Try again.'),
 
-      /** Asks, then runs `deleteReview`. Resolves to whether the review was deleted. */
-      confirmDelete: async (
+      /** Asks, then runs `onDelete`. Resolves to whether the review was deleted. */
+      confirmReviewDelete: (
         { title, filmId }: Pick<ReviewFields, 'title' | 'filmId'>,
-        deleteReview: () => Promise<void>,
-      ): Promise<boolean> => {
+        onDelete: () => Promise<void>,
+      ) => {
         const filmNote = filmId === null ? '' : ' The film stays in your collection.';
-        const isConfirmed = await confirm({
-          icon: 'delete',
+        return confirmDelete({
+          noun: 'review',
           title: `Delete “${title}”?`,
           message: `This can’t be undone.${filmNote}`,
-          confirmLabel: 'Delete review',
-          isDestructive: true,
+          onDelete,
         });
-        return (
-          isConfirmed && reportFailure(deleteReview(), 'Couldn’t delete the review. Try again.')
-        );
       },
     };
-  }, [shareText, readNotebook, confirm, reportFailure]);
+  }, [shareText, readNotebook, confirmDelete, reportFailure]);
 }

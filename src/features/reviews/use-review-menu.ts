@@ -1,25 +1,26 @@
 import { useCallback } from 'react';
 
+import type { MenuOptions } from '@/components/overlay/menu-sheet';
 import { useOverlay } from '@/components/overlay/use-overlay';
 import type { ReviewSummary } from '@/domain/review';
 import { useActions } from '@/stores/notebook-context';
 
 import { useReviewCommands } from './use-review-commands';
 
-/** Returns a stable function that opens the long-press menu of a review in a list. */
+/** Returns a stable function that builds the long-press menu of a review in a list. */
 export function useReviewMenu() {
   const { loadReviewBody, saveReview, deleteReview } = useActions();
-  const { showMenu, reportFailure } = useOverlay();
-  const { shareReview, confirmDelete } = useReviewCommands();
+  const { reportFailure } = useOverlay();
+  const { shareReview, confirmReviewDelete } = useReviewCommands();
 
   return useCallback(
-    (review: ReviewSummary) => {
+    (review: ReviewSummary): MenuOptions => {
       const isDraft = review.status === 'draft';
       const loadFields = async () => ({ ...review, body: await loadReviewBody(review.id) });
       const toggleStatus = async () =>
         saveReview(review.id, { ...(await loadFields()), status: isDraft ? 'finished' : 'draft' });
 
-      showMenu({
+      return {
         title: review.title,
         items: [
           {
@@ -33,11 +34,11 @@ export function useReviewMenu() {
             icon: 'delete',
             label: 'Delete',
             isDestructive: true,
-            onPress: () => void confirmDelete(review, () => deleteReview(review.id)),
+            onPress: () => void confirmReviewDelete(review, () => deleteReview(review.id)),
           },
         ],
-      });
+      };
     },
-    [loadReviewBody, saveReview, deleteReview, showMenu, reportFailure, shareReview, confirmDelete],
+    [loadReviewBody, saveReview, deleteReview, reportFailure, shareReview, confirmReviewDelete],
   );
 }

@@ -11,10 +11,10 @@ import { useReviewCommands } from './use-review-commands';
 export function useWriterMenu(draft: ReviewDraft) {
   const navigation = useNavigation();
   const { showMenu, openSheet } = useOverlay();
-  const { shareReview, confirmDelete } = useReviewCommands();
+  const { shareReview, confirmReviewDelete } = useReviewCommands();
 
   async function deleteAndLeave() {
-    if (await confirmDelete(draft.getFields(), draft.deleteReview)) navigation.goBack();
+    if (await confirmReviewDelete(draft.getFields(), draft.deleteReview)) navigation.goBack();
   }
 
   return () => {
