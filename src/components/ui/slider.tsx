@@ -14,9 +14,11 @@ interface SliderProps {
   max: number;
   step: number;
   onChange: (value: number) => void;
+  /** Called on release, after the last `onChange` of the drag. */
+  onDragEnd?: () => void;
 }
 
-export function Slider({ label, value, valueLabel, max, step, onChange }: SliderProps) {
+export function Slider({ label, value, valueLabel, max, step, onChange, onDragEnd }: SliderProps) {
   const colors = useColors();
 
   function handleChange(position: number) {
@@ -40,7 +42,10 @@ export function Slider({ label, value, valueLabel, max, step, onChange }: Slider
       step={step}
       value={value ?? 0}
       onValueChange={handleChange}
-      onSlidingComplete={handleChange}
+      onSlidingComplete={(position) => {
+        handleChange(position);
+        onDragEnd?.();
+      }}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.chartBar}
       thumbTintColor={Platform.OS === 'ios' ? undefined : colors.accent}
