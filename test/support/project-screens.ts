@@ -17,10 +17,12 @@ export function withinColumn(statusLabel: 'To do' | 'In progress' | 'Done') {
   return within(screen.getByLabelText(`${statusLabel} column`));
 }
 
-/** Moves the task editor's slider through each of `progressValues`. */
+/** Moves the task editor's slider through each of `progressValues`, then releases it. */
 export async function dragProgressSlider(...progressValues: number[]) {
   for (const progress of progressValues) {
     fireEvent(screen.getByLabelText('Progress'), 'valueChange', progress);
     await advanceTime();
   }
+  fireEvent(screen.getByLabelText('Progress'), 'slidingComplete', progressValues.at(-1));
+  await advanceTime();
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -12,8 +12,8 @@ import {
   MAX_PROGRESS,
   TASK_STATUS_LABELS,
   TASK_STATUSES,
+  type TaskEdit,
   type TaskState,
-  type TaskStatus,
 } from '@/domain/task';
 
 import type { TaskForm } from './use-task-editor';
@@ -24,31 +24,36 @@ function useTaskState({ control }: TaskForm) {
   const { field: statusField } = useController({ control, name: 'status' });
   const { field: progressField } = useController({ control, name: 'progress' });
   const state: TaskState = { status: statusField.value, progress: progressField.value };
-  // A drag reports every value that it passes. Applying each to the state of the last status choice
+  // A drag reports every value that it passes. Applying each to the state at the start of the drag
   // keeps those values from counting, so a drag that ends at 0 can still end in To do.
-  const [baseState, setBaseState] = useState(state);
+  const dragStartStateRef = useRef<TaskState | null>(null);
 
   function updateFields({ status, progress }: TaskState) {
     statusField.onChange(status);
     progressField.onChange(progress);
   }
 
-  function setStatus(status: TaskStatus) {
-    const nextState = applyTaskEdit(state, { status });
-    setBaseState(nextState);
-    updateFields(nextState);
+  function dragProgress(progress: number) {
+    dragStartStateRef.current ??= state;
+    updateFields(applyTaskEdit(dragStartStateRef.current, { progress }));
   }
 
-  function setProgress(progress: number) {
-    updateFields(applyTaskEdit(state.status === 'done' ? state : baseState, { progress }));
+  function endDrag() {
+    dragStartStateRef.current = null;
   }
 
-  return { ...state, setStatus, setProgress };
+  function applyEdit(edit: TaskEdit) {
+    // A screen reader can change the slider without a release event.
+    endDrag();
+    updateFields(applyTaskEdit(state, edit));
+  }
+
+  return { ...state, applyEdit, dragProgress, endDrag };
 }
 
 /** Status and progress, each of which follows an edit of the other. */
 export function TaskStateFields({ form }: { form: TaskForm }) {
-  const { status, progress, setStatus, setProgress } = useTaskState(form);
+  const { status, progress, applyEdit, dragProgress, endDrag } = useTaskState(form);
   return (
     <>
       <Field label="Status">
@@ -57,7 +62,7 @@ export function TaskStateFields({ form }: { form: TaskForm }) {
           values={TASK_STATUSES}
           valueLabels={TASK_STATUS_LABELS}
           value={status}
-          onChange={setStatus}
+          onChange={(value) => applyEdit({ status: value })}
         />
       </Field>
       <View className="-mb-1">
@@ -73,7 +78,8 @@ export function TaskStateFields({ form }: { form: TaskForm }) {
           valueLabel={`${progress}%`}
           max={MAX_PROGRESS}
           step={1}
-          onChange={setProgress}
+          onChange={dragProgress}
+          onDragEnd={endDrag}
         />
         <View role="radiogroup" aria-label="Set progress" className="flex-row flex-wrap gap-x-1">
           {PROGRESS_PRESETS.map((preset) => (
@@ -82,7 +88,7 @@ export function TaskStateFields({ form }: { form: TaskForm }) {
               label={`${preset}%`}
               isSelected={preset === progress}
               className="grow"
-              onPress={() => setProgress(preset)}
+              onPress={() => applyEdit({ progress: preset })}
             />
           ))}
         </View>
