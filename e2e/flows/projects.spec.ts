@@ -56,15 +56,28 @@ test('a sideways scroll snaps to the next column and selects it', async ({ previ
   await expect(preview.getChoice('In progress 0')).toBeChecked();
 });
 
-test('a card moved to the end of a long column scrolls into view', async ({ preview }) => {
+test('a card moved from its menu leaves the board on its column', async ({ preview }) => {
+  await createProject(preview);
+  await addTask(preview, 'Scout the pier');
+
+  await preview.longPress(/^Scout the pier/);
+  await preview.press('Move to Done');
+  await preview.getChoice('Done 1').waitFor();
+  await preview.waitUntilSettled();
+
+  await expect(getColumn(preview, 'To do')).toBeInViewport({ ratio: 1 });
+});
+
+test('a card that the editor moves to a long column scrolls into view', async ({ preview }) => {
   await preview.page.setViewportSize({ width: 320, height: 568 });
   await preview.launch();
   await preview.openTab('Projects');
   await preview.press(/^The Last Ferry/);
   await preview.choose(/^To do/);
 
-  await preview.longPress(/^Find a ticket machine/);
-  await preview.press('Move to In progress');
+  await preview.press(/^Find a ticket machine/);
+  await preview.choose('In progress');
+  await preview.press('Save');
 
   const card = getColumn(preview, 'In progress').getByRole('button', { name: /^Find a ticket/ });
   await expect(card).toBeInViewport({ ratio: 1 });

@@ -28,6 +28,10 @@ export function listFilteredTasks(
     .sort(filter === 'done' ? compareDoneTasks : compareOpenTasks);
 }
 
+export function listProjectTasks(tasks: readonly Task[], projectId: string): Task[] {
+  return tasks.filter((task) => task.projectId === projectId);
+}
+
 export type TaskColumns = Record<TaskStatus, readonly Task[]>;
 
 export function groupTasksByStatus(tasks: readonly Task[]): TaskColumns {

@@ -64,7 +64,7 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps) {
 
   useEffect(() => {
     if (movedTaskIndex === -1) return;
-    // The delay lets the editor or menu close, and the list measure the card that it has gained.
+    // The delay lets the editor close, and the list measure the card that it has gained.
     const timeout = setTimeout(() => {
       void listRef.current?.scrollToIndex({
         index: movedTaskIndex,

@@ -10,7 +10,7 @@ import { findById } from '@/domain/collections';
 import type { Project } from '@/domain/project';
 import { calculateProjectProgress } from '@/domain/statistics/project-progress';
 import { TASK_STATUS_LABELS, TASK_STATUSES, type TaskStatus } from '@/domain/task';
-import { groupTasksByStatus } from '@/domain/task-list';
+import { groupTasksByStatus, listProjectTasks } from '@/domain/task-list';
 import { formatNumber } from '@/domain/text';
 import { useToday } from '@/hooks/use-today';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -26,12 +26,9 @@ function ProjectBoard({ project }: { project: Project }) {
   const allTasks = useNotebook((state) => state.tasks);
   const today = useToday();
   const insets = useSafeAreaInsets();
-  const tasks = useMemo(
-    () => allTasks.filter((task) => task.projectId === project.id),
-    [allTasks, project.id],
-  );
+  const tasks = useMemo(() => listProjectTasks(allTasks, project.id), [allTasks, project.id]);
   const columns = useMemo(() => groupTasksByStatus(tasks), [tasks]);
-  const { selectedStatus, movedTaskId, selectStatus } = useBoardSelection(tasks);
+  const { selectedStatus, movedTaskId, selectStatus } = useBoardSelection(project.id, allTasks);
   const shareSummary = useShareSummary(project, tasks);
 
   const formatSegmentLabel = (status: TaskStatus) =>

@@ -1,35 +1,50 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import type { Task, TaskStatus } from '@/domain/task';
-import { findInitialStatus, findMovedTask } from '@/domain/task-list';
+import { findInitialStatus, findMovedTask, listProjectTasks } from '@/domain/task-list';
+import { useNotebookReader } from '@/stores/notebook-context';
 
-interface BoardSelection {
-  /** The tasks that the selection was last compared with. */
-  tasks: readonly Task[];
-  status: TaskStatus;
-  movedTaskId: string | null;
+interface Highlight {
+  taskId: string;
+  /** The notebook's tasks when the highlight was set. It ends with their next change. */
+  allTasks: readonly Task[];
 }
 
-/** Holds the selected column. It follows a task that is added or moved, from any screen. */
-export function useBoardSelection(tasks: readonly Task[]) {
-  const [selection, setSelection] = useState<BoardSelection>(() => ({
-    tasks,
-    status: findInitialStatus(tasks),
-    movedTaskId: null,
-  }));
+/**
+ * Holds the selected column of `projectId`. It follows a task that was added or moved while the
+ * board was out of focus, as the editor does. A move from a card's menu leaves it unchanged.
+ */
+export function useBoardSelection(projectId: string, allTasks: readonly Task[]) {
+  const readNotebook = useNotebookReader();
+  const [selectedStatus, setSelectedStatus] = useState(() =>
+    findInitialStatus(listProjectTasks(allTasks, projectId)),
+  );
+  const [highlight, setHighlight] = useState<Highlight | null>(null);
+  const tasksAtBlurRef = useRef(allTasks);
 
-  if (selection.tasks !== tasks) {
-    const movedTask = findMovedTask(selection.tasks, tasks);
-    setSelection({
-      tasks,
-      status: movedTask?.status ?? selection.status,
-      movedTaskId: movedTask?.id ?? null,
-    });
+  useFocusEffect(
+    useCallback(() => {
+      const { tasks } = readNotebook();
+      const movedTask = findMovedTask(
+        listProjectTasks(tasksAtBlurRef.current, projectId),
+        listProjectTasks(tasks, projectId),
+      );
+      if (movedTask) {
+        setSelectedStatus(movedTask.status);
+        setHighlight({ taskId: movedTask.id, allTasks: tasks });
+      }
+      return () => {
+        tasksAtBlurRef.current = readNotebook().tasks;
+      };
+    }, [projectId, readNotebook]),
+  );
+
+  function selectStatus(status: TaskStatus) {
+    setSelectedStatus(status);
+    setHighlight(null);
   }
 
-  return {
-    selectedStatus: selection.status,
-    movedTaskId: selection.movedTaskId,
-    selectStatus: (status: TaskStatus) => setSelection({ tasks, status, movedTaskId: null }),
-  };
+  const movedTaskId = highlight?.allTasks === allTasks ? highlight.taskId : null;
+  return { selectedStatus, movedTaskId, selectStatus };
 }
