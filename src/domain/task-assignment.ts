@@ -1,4 +1,4 @@
-import type { Project } from './project';
+import { type Project, projectSchema } from './project';
 import type { Task } from './task';
 import { toNameKey } from './text';
 
@@ -10,6 +10,12 @@ export function findCollaborator(project: Project, name: string | null): string 
   if (name === null) return null;
   const nameKey = toNameKey(name);
   return project.collaborators.find((candidate) => toNameKey(candidate) === nameKey) ?? null;
+}
+
+/** Returns a copy of `project` with `name` added, or `project` itself if `name` is null or listed. */
+export function ensureCollaborator(project: Project, name: string | null): Project {
+  if (name === null || findCollaborator(project, name) !== null) return project;
+  return projectSchema.parse({ ...project, collaborators: [...project.collaborators, name] });
 }
 
 /**

@@ -33,12 +33,24 @@ it('restores the progress that a move replaced', async () => {
   ]);
 });
 
-it('stores no assignee who is not a collaborator', async () => {
+it('adds an assignee who is not a collaborator to the project', async () => {
   const { actions, device } = await openTestNotebook(records);
 
   await actions.saveTask(task.id, project.id, { ...task, assignee: 'Jon' });
 
-  expect((await device.readStoredState()).tasks).toMatchObject([{ assignee: null }]);
+  expect(await device.readStoredState()).toMatchObject({
+    projects: [{ collaborators: [...project.collaborators, 'Jon'] }],
+    tasks: [{ assignee: 'Jon' }],
+  });
+});
+
+it('adds no collaborator when the task is rejected', async () => {
+  const { actions, device } = await openTestNotebook(records);
+
+  const saving = actions.saveTask(task.id, project.id, { ...task, title: '', assignee: 'Jon' });
+
+  await expect(saving).rejects.toThrow('The title can’t be empty.');
+  expect((await device.readStoredState()).projects).toEqual([project]);
 });
 
 it('rejects Done below 100', async () => {

@@ -1,5 +1,5 @@
 import { deleteRecord, upsertRecord } from '@/database/repositories/record-repository';
-import { tasks } from '@/database/tables';
+import { projects, tasks } from '@/database/tables';
 import { getById, removeById, upsertById } from '@/domain/collections';
 import { getTimestamp } from '@/domain/dates';
 import {
@@ -10,7 +10,7 @@ import {
   type TaskState,
   type TaskStatus,
 } from '@/domain/task';
-import { findCollaborator } from '@/domain/task-assignment';
+import { ensureCollaborator, findCollaborator } from '@/domain/task-assignment';
 
 import type { ActionContext } from './notebook-state';
 import { createRecordMetadata } from './record-metadata';
@@ -24,16 +24,31 @@ export function createTaskActions({ database, services, store, runExclusive }: A
   }
 
   return {
-    /** Updates `taskId`, or creates a task in `projectId` when it is null. */
+    /**
+     * Updates `taskId`, or creates a task in `projectId` when it is null. An assignee who is not a
+     * collaborator becomes one in the same transaction.
+     */
     saveTask: (taskId: string | null, projectId: string, fields: TaskFields) =>
-      runExclusive((state) =>
-        commitTask({
+      runExclusive(async (state) => {
+        const storedProject = getById(state.projects, projectId);
+        const project = ensureCollaborator(storedProject, fields.assignee);
+        const task = taskSchema.parse({
           ...fields,
           ...createRecordMetadata(state.tasks, taskId, services.createId),
           projectId,
-          assignee: findCollaborator(getById(state.projects, projectId), fields.assignee),
-        }),
-      ),
+          assignee: findCollaborator(project, fields.assignee),
+        });
+        if (project === storedProject) return commitTask(task);
+        await database.runTransaction(async (client) => {
+          await upsertRecord(client, projects, project);
+          await upsertRecord(client, tasks, task);
+        });
+        store.setState({
+          projects: upsertById(state.projects, project),
+          tasks: upsertById(state.tasks, task),
+        });
+        return task;
+      }),
 
     moveTask: (taskId: string, status: TaskStatus) =>
       runExclusive((state) => {

@@ -37,6 +37,7 @@ export const ICON_GLYPHS = {
   inProgress: ['contrast-outline', 'circle.lefthalf.filled'],
   lock: ['lock-closed-outline', 'lock'],
   more: ['ellipsis-horizontal', 'ellipsis'],
+  notes: ['reader-outline', 'note.text'],
   person: ['person-outline', 'person'],
   play: ['play', 'play.fill'],
   preview: ['eye-outline', 'eye'],

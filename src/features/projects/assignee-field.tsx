@@ -6,7 +6,7 @@ import { OptionRow } from '@/components/ui/option-row';
 import { SelectField } from '@/components/ui/select-field';
 import type { Project } from '@/domain/project';
 import { findCollaboratorError } from '@/domain/project-form';
-import { useActions } from '@/stores/notebook-context';
+import { ensureCollaborator } from '@/domain/task-assignment';
 
 import { Avatar } from './avatar';
 import type { TaskForm } from './use-task-editor';
@@ -14,15 +14,14 @@ import type { TaskForm } from './use-task-editor';
 /** A collaborator's name is unique in a project, so it serves as the id. */
 interface CollaboratorItem {
   id: string;
-  index: number;
 }
 
 function getCollaboratorName({ id }: CollaboratorItem): string {
   return id;
 }
 
-function describeCollaborator({ id, index }: CollaboratorItem) {
-  return { label: id, leading: <Avatar name={id} index={index} size={32} /> };
+function describeCollaborator({ id }: CollaboratorItem) {
+  return { label: id, leading: <Avatar name={id} size={32} /> };
 }
 
 interface AssigneeSheetProps {
@@ -37,7 +36,7 @@ function AssigneeSheet({ collaborators, assignee, onSelect }: AssigneeSheetProps
     <PickerSheet
       title="Assign to"
       searchLabel="Search or add a name"
-      items={collaborators.map((name, index) => ({ id: name, index }))}
+      items={collaborators.map((name) => ({ id: name }))}
       selectedId={assignee}
       getSearchText={getCollaboratorName}
       describeItem={describeCollaborator}
@@ -48,7 +47,7 @@ function AssigneeSheet({ collaborators, assignee, onSelect }: AssigneeSheetProps
           <OptionRow
             icon="add"
             label={`Add “${query.trim()}”`}
-            detail="As a collaborator on this project"
+            detail="Joins the project when you save"
             onPress={() => onSelect(query.trim())}
           />
         )
@@ -58,28 +57,18 @@ function AssigneeSheet({ collaborators, assignee, onSelect }: AssigneeSheetProps
   );
 }
 
-/** Chooses a collaborator of `project`, or adds one without leaving the form. */
+/** Chooses a collaborator of `project`, or a new name that joins it when the task is saved. */
 export function AssigneeField({ form, project }: { form: TaskForm; project: Project }) {
   const { field } = useController({ control: form.control, name: 'assignee' });
-  const { saveProject } = useActions();
-  const { openSheet, reportFailure } = useOverlay();
-  const { collaborators } = project;
+  const { openSheet } = useOverlay();
   const assignee = field.value ?? null;
-
-  function addCollaborator(name: string): Promise<boolean> {
-    const fields = { ...project, collaborators: [...collaborators, name] };
-    return reportFailure(saveProject(project.id, fields), 'Couldn’t add the name. Try again.');
-  }
+  const { collaborators } = ensureCollaborator(project, assignee);
 
   async function pickAssignee() {
     const name = await openSheet<string | null>((close) => (
       <AssigneeSheet collaborators={collaborators} assignee={assignee} onSelect={close} />
     ));
-    if (name === undefined) return;
-    // The form changes first, so that a Save during the write below includes `name`.
-    field.onChange(name);
-    const isNewName = name !== null && !collaborators.includes(name);
-    if (isNewName && !(await addCollaborator(name))) field.onChange(assignee);
+    if (name !== undefined) field.onChange(name);
   }
 
   return (

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SOLID_COLORS } from '@/constants/tokens';
 import { getInitials } from '@/domain/initials';
+import { pickByHash } from '@/lib/pick-by-hash';
 
 const AVATAR_COLORS = [
   SOLID_COLORS.info,
@@ -17,13 +18,11 @@ const MAX_AVATAR_COUNT = 4;
 interface AvatarProps {
   /** Null or blank shows the placeholder for nobody. */
   name: string | null;
-  /** The collaborator's index in the project. It selects the colour, so that neighbours differ. */
-  index: number;
   size?: number;
 }
 
-/** Decorative: the text or label beside it names the collaborator. */
-export function Avatar({ name, index, size = 28 }: AvatarProps) {
+/** Decorative: the text beside it names the collaborator. The colour depends only on `name`. */
+export function Avatar({ name, size = 28 }: AvatarProps) {
   const initials = getInitials(name ?? '');
   return (
     <View
@@ -32,7 +31,7 @@ export function Avatar({ name, index, size = 28 }: AvatarProps) {
       style={{
         width: size,
         height: size,
-        ...(initials !== '' && { backgroundColor: AVATAR_COLORS[index % AVATAR_COLORS.length] }),
+        ...(initials !== '' && { backgroundColor: pickByHash(name ?? '', AVATAR_COLORS) }),
       }}
     >
       {initials === '' ? (
@@ -53,8 +52,8 @@ export function AvatarRow({ names }: { names: readonly string[] }) {
   const remainingCount = names.length - visibleNames.length;
   return (
     <View aria-hidden className="flex-row gap-[3px]">
-      {visibleNames.map((name, index) => (
-        <Avatar key={name} name={name} index={index} />
+      {visibleNames.map((name) => (
+        <Avatar key={name} name={name} />
       ))}
       {remainingCount > 0 && (
         <View className="h-7 min-w-7 items-center justify-center rounded-full bg-surfaceMuted px-1">

@@ -42,7 +42,7 @@ function CollaboratorRow({ form, index, onRemove }: CollaboratorRowProps) {
   return (
     <View className="border-b border-border">
       <View className="flex-row items-center gap-3 pl-3.5 pr-1">
-        <Avatar name={value} index={index} size={32} />
+        <Avatar name={value} size={32} />
         <TextInput
           {...NAME_INPUT_PROPS}
           ref={ref}

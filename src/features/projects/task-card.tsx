@@ -44,6 +44,7 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
   const assigneeLabel = task.assignee ?? 'Unassigned';
   const dueLabel = formatDueDate(task, today);
   const isOverdue = matchesTaskFilter(task, 'overdue', today);
+  const hasNotes = task.notes !== null;
   const menuItems = handlers.listMenuItems(task);
 
   return (
@@ -54,6 +55,7 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
           overline,
           assigneeLabel,
           dueLabel && (isOverdue ? dueLabel : `Due ${dueLabel}`),
+          hasNotes && 'Has notes',
           TASK_STATUS_LABELS[task.status],
           `${task.progress}%`,
         ])}
@@ -69,23 +71,28 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
         onLongPress={() => handlers.openMenu(task)}
       >
         <View className="gap-1">
-          <Text variant="overline" color="textMuted" numberOfLines={1} className="pr-8">
-            {overline}
-          </Text>
+          <View className="flex-row items-center gap-1.5 pr-8">
+            <Text variant="overline" color="textMuted" numberOfLines={1} className="shrink">
+              {overline}
+            </Text>
+            {hasNotes && <Icon name="notes" size={14} color="textMuted" />}
+          </View>
           <Text variant="button" numberOfLines={3}>
             {task.title}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <Avatar name={task.assignee} index={project.collaborators.indexOf(task.assignee ?? '')} />
-          <Text
-            variant="caption"
-            color={task.assignee === null ? 'textMuted' : 'text'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {assigneeLabel}
-          </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+          <View className="max-w-full flex-row items-center gap-2">
+            <Avatar name={task.assignee} />
+            <Text
+              variant="caption"
+              color={task.assignee === null ? 'textMuted' : 'text'}
+              numberOfLines={2}
+              className="shrink"
+            >
+              {assigneeLabel}
+            </Text>
+          </View>
           {dueLabel !== null && <DueDate label={dueLabel} isOverdue={isOverdue} />}
         </View>
         <View className="flex-row items-center gap-2">
