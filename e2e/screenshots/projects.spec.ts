@@ -10,6 +10,9 @@ test('projects, board and task list', async ({ preview, capture }) => {
 
   await preview.press(/^The Last Ferry/);
   await capture('projects-board');
+  await preview.press('About this project');
+  await capture('projects-board-about');
+  await preview.press('Close');
   await preview.longPress(/^Test lenses in fog/);
   await capture('projects-board-menu');
   await preview.press('Move to To do');
@@ -63,6 +66,7 @@ test('first project, with long and CJK text', async ({ preview, capture }) => {
   await preview.press(/^Assignee/);
   await capture('projects-task-no-collaborators');
   await preview.enterText('Search or add a name', 'Mina');
+  await capture('projects-task-add-collaborator');
   await preview.press(/^Add “Mina”/);
   await preview.press('Cancel');
   await preview.press('Discard changes');

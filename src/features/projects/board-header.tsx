@@ -10,6 +10,8 @@ import { TextButton } from '@/components/ui/text-button';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import type { ProjectProgress } from '@/domain/statistics/project-progress';
 
+import { ProjectAboutRow } from './project-about-row';
+
 /** A longer name is set smaller, so that its two lines hold more of it. */
 const LARGE_TITLE_MAX_LENGTH = 20;
 
@@ -71,6 +73,7 @@ export function BoardHeader({ progress, onShare }: BoardHeaderProps) {
             </Text>
           )}
         </View>
+        <ProjectAboutRow project={project} />
         <View className="mt-2 h-1.5 rounded-full bg-headerRaised">
           {/* The header is dark in both themes, so the bar takes the dark palette's green. */}
           <ThemeScope scheme="dark">

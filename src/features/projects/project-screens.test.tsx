@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { type ColorValue, StyleSheet, type ViewStyle } from 'react-native';
 
 import { renderBoard, withinColumn } from '@test/support/project-screens';
 import {
@@ -82,6 +83,14 @@ describe('task list', () => {
     expect(listCardLabels()).toEqual([expect.stringContaining(expectedTitle)]);
   });
 
+  it('counts the listed tasks in its header', async () => {
+    await renderTaskList();
+
+    await choose('Overdue, 1');
+
+    expect(screen.getByText('1 task')).toBeOnTheScreen();
+  });
+
   it('leads from its empty state to the projects', async () => {
     await renderTaskList([]);
 
@@ -163,6 +172,17 @@ describe('existing project', () => {
     await press('Edit project');
   }
 
+  /** Returns the background of the last avatar with `initials`, which is on the top screen. */
+  function getAvatarColor(initials: string): ColorValue {
+    let element = screen.getAllByText(initials, { includeHiddenElements: true }).at(-1) ?? null;
+    while (element) {
+      const color = StyleSheet.flatten<ViewStyle>(element.props.style)?.backgroundColor;
+      if (color) return color;
+      element = element.parent;
+    }
+    throw new Error(`No avatar has the initials "${initials}".`);
+  }
+
   it('shows a renamed collaborator on their task', async () => {
     await renderProjectEditor();
 
@@ -177,9 +197,7 @@ describe('existing project', () => {
 
     await press('Remove Mina');
 
-    expect(
-      screen.getByText('Their 1 task will be left unassigned when you save.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Their task will be left unassigned when you save.')).toBeOnTheScreen();
   });
 
   it('unassigns the task of a removed collaborator', async () => {
@@ -200,13 +218,23 @@ describe('existing project', () => {
     expect(screen.queryByDisplayValue('Jon', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('keeps the colour of an avatar when an earlier collaborator is removed', async () => {
+    await renderProjectEditor();
+    const initialColor = getAvatarColor('J');
+
+    await press('Remove Mina');
+    await press('Remove collaborator');
+
+    expect(getAvatarColor('J')).toBe(initialColor);
+  });
+
   it('states the task count and the kept dialogue before deleting', async () => {
     await renderProjectEditor();
 
     await press('Delete project');
 
     expect(
-      screen.getByText(/^Its 3 tasks will be deleted too. Its 1 dialogue line will be kept/),
+      screen.getByText(/^Its 3 tasks will be deleted too. Its dialogue line will be kept/),
     ).toBeOnTheScreen();
   });
 

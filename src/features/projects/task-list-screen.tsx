@@ -58,7 +58,7 @@ export function TaskListScreen({ navigation, route }: StackScreenProps<'TaskList
     <Screen>
       <ScreenHeader
         hasBackButton
-        overline={formatCount(projects.length, 'project')}
+        overline={formatCount(matchingTasks.length, 'task')}
         title="Tasks"
       />
       <FilterChips

@@ -53,13 +53,52 @@ describe('board', () => {
     expect(getChoice('Done 0')).toBeChecked();
   });
 
-  it('follows a card moved from its long-press menu', async () => {
+  it('stays on its column when a card is moved from the long-press menu', async () => {
     await renderBoardWithTask();
 
     await chooseFromCardMenu('Move to In progress');
 
     expect(withinColumn('In progress').getByText('Scout the pier')).toBeOnTheScreen();
-    expect(getChoice('In progress 1')).toBeChecked();
+    expect(getChoice('To do 0')).toBeChecked();
+  });
+
+  it('does not follow an earlier menu move on returning from another screen', async () => {
+    await renderBoardWithTask();
+    await chooseFromCardMenu('Move to Done');
+
+    await press('Edit project');
+    await press('Cancel');
+
+    expect(getChoice('To do 0')).toBeChecked();
+  });
+
+  it.each([
+    ['Bring boots.', 'Scout the pier · Other · Unassigned · Has notes · To do · 0%'],
+    [null, 'Scout the pier · Other · Unassigned · To do · 0%'],
+  ])('labels a card whose notes are %j', async (notes, expectedLabel) => {
+    await renderBoardWithTask({ type: 'other', notes });
+
+    expect(getCard()).toHaveAccessibleName(expectedLabel);
+  });
+
+  it('shows the description in its header', async () => {
+    await renderBoard({ ...project, description: 'A short film.' });
+
+    expect(screen.getByRole('button', { name: /^About/ })).toHaveTextContent(/A short film\./);
+  });
+
+  it('lists the collaborators in the sheet that its header opens', async () => {
+    await renderBoard(project);
+
+    await press(/^About this project/);
+
+    expect(screen.getByText('Mina')).toBeOnTheScreen();
+  });
+
+  it('has no About row for a project without a description or collaborators', async () => {
+    await renderBoard({ ...project, description: null, collaborators: [] });
+
+    expect(screen.queryByRole('button', { name: /^About this project/ })).toBeNull();
   });
 
   it('moves a card through an accessibility action', async () => {
@@ -199,6 +238,19 @@ describe('new task', () => {
       tasks: [{ assignee: 'Jon' }],
     });
   });
+
+  it('discards a new collaborator with the task', async () => {
+    const device = await renderBoard(project);
+    await press('Add task to To do');
+    await press(/^Assignee/);
+    await enterText('Search or add a name', 'Jon');
+    await press(/^Add “Jon”/);
+
+    await press('Cancel');
+    await press('Discard changes');
+
+    expect((await device.readStoredState()).projects).toMatchObject([{ collaborators: ['Mina'] }]);
+  });
 });
 
 describe('existing task', () => {
@@ -219,6 +271,37 @@ describe('existing task', () => {
       expect(getChoice(expected)).toBeChecked();
     },
   );
+
+  it('stays in To do when the 0% chip is pressed again', async () => {
+    await renderBoardWithTask({ status: 'inProgress', progress: 40 });
+    await press(CARD_NAME);
+    await choose('100%');
+    await choose('0%');
+
+    await choose('0%');
+
+    expect(getChoice('To do')).toBeChecked();
+  });
+
+  it('starts a second drag from the state that the first one left', async () => {
+    await renderBoardWithTask({ status: 'inProgress', progress: 40 });
+    await press(CARD_NAME);
+    await dragProgressSlider(100);
+
+    await dragProgressSlider(80, 0);
+
+    expect(getChoice('To do')).toBeChecked();
+  });
+
+  it('selects its new column on the board after Save', async () => {
+    await renderBoardWithTask();
+    await press(CARD_NAME);
+    await choose('50%');
+
+    await press('Save');
+
+    expect(getChoice('In progress 1')).toBeChecked();
+  });
 
   it('shows 90% on leaving Done', async () => {
     await renderBoardWithTask({ status: 'done', progress: 100 });

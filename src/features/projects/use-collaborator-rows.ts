@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useOverlay } from '@/components/overlay/use-overlay';
 import { countWhere } from '@/domain/collections';
 import { findCollaboratorError } from '@/domain/project-form';
-import { formatCount } from '@/domain/text';
+import { describeCollaboratorRemoval } from '@/domain/project-messages';
 import { useNotebookReader } from '@/stores/notebook-context';
 
 import type { ProjectForm } from './use-project-editor';
@@ -39,7 +39,7 @@ export function useCollaboratorRows(form: ProjectForm, projectId: string | undef
     return confirm({
       icon: 'person',
       title: `Remove ${storedName}?`,
-      message: `Their ${formatCount(taskCount, 'task')} will be left unassigned when you save.`,
+      message: describeCollaboratorRemoval(taskCount),
       confirmLabel: 'Remove collaborator',
       isDestructive: true,
     });

@@ -14,23 +14,11 @@ import {
   toProjectFields,
   toProjectFormValues,
 } from '@/domain/project-form';
-import { formatCount } from '@/domain/text';
+import { describeProjectDeletion } from '@/domain/project-messages';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useActions, useNotebookReader } from '@/stores/notebook-context';
 
 export type ProjectForm = UseFormReturn<ProjectFormValues, unknown, ProjectFormOutput>;
-
-function formatDeleteMessage(taskCount: number, lineCount: number): string {
-  const taskSentence =
-    taskCount === 0
-      ? 'It has no tasks.'
-      : `Its ${formatCount(taskCount, 'task')} will be deleted too.`;
-  const lineSentence =
-    lineCount === 0
-      ? ''
-      : ` Its ${formatCount(lineCount, 'dialogue line')} will be kept in Writing.`;
-  return `${taskSentence}${lineSentence} This can’t be undone.`;
-}
 
 export function useProjectEditor({ navigation, route }: StackScreenProps<'ProjectEditor'>) {
   const readNotebook = useNotebookReader();
@@ -56,7 +44,7 @@ export function useProjectEditor({ navigation, route }: StackScreenProps<'Projec
     const isConfirmed = await confirm({
       icon: 'delete',
       title: `Delete “${name}”?`,
-      message: formatDeleteMessage(
+      message: describeProjectDeletion(
         countWhere(tasks, (task) => task.projectId === id),
         countWhere(dialogueLines, (line) => line.projectId === id),
       ),
