@@ -72,3 +72,48 @@ describe('toggleInlineMarker', () => {
     );
   });
 });
+
+describe('an invalid selection', () => {
+  it('is limited to the text', () => {
+    const state = { text: 'Short', selection: { start: 0, end: 40 } };
+
+    expect(toggleLineMarker(state, '> ')).toEqual(parseState('> [Short]'));
+  });
+
+  it('is put in order', () => {
+    const state = { text: 'a red door', selection: { start: 5, end: 2 } };
+
+    expect(toggleInlineMarker(state, '*')).toEqual(parseState('a *[red]* door'));
+  });
+
+  it('never splits a surrogate pair', () => {
+    const state = { text: '🎬', selection: { start: 1, end: 1 } };
+
+    expect(toggleInlineMarker(state, '*')).toEqual(parseState('*|*🎬'));
+  });
+
+  it.each([
+    ['heading', (state: EditorState) => toggleLineMarker(state, '## ')],
+    ['quote', (state: EditorState) => toggleLineMarker(state, '> ')],
+    ['bold', (state: EditorState) => toggleInlineMarker(state, '**')],
+    ['italic', (state: EditorState) => toggleInlineMarker(state, '*')],
+  ])('becomes an ordered range of the text after toggling %s', (_name, toggleMarker) => {
+    const unit = fc.oneof(
+      fc.constantFrom('a', ' ', '\n', '*', '**', '## ', '> ', '- '),
+      fc.string({ unit: 'binary', maxLength: 2 }),
+    );
+    const index = fc.oneof(fc.integer({ min: -3, max: 20 }), fc.integer());
+    const range = fc.record({ start: index, end: index });
+
+    fc.assert(
+      fc.property(fc.record({ text: fc.string({ unit }), selection: range }), (state) => {
+        const { text, selection } = toggleMarker(state);
+
+        expect(selection.start).toBeGreaterThanOrEqual(0);
+        expect(selection.end).toBeGreaterThanOrEqual(selection.start);
+        expect(selection.end).toBeLessThanOrEqual(text.length);
+      }),
+      { seed: 1895, numRuns: 2_000 },
+    );
+  });
+});

@@ -27,6 +27,25 @@ const LINE_MARKER_PATTERN = /^(?:#{1,6} |> ?)/;
 const BLOCK_PREFIX_PATTERN = /^[ \t]*(?:#{1,6} |> ?|[-*+] |\d+[.)] )*/;
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}'’-]+/gu;
 
+/** Limits `index` to `text`, and moves it out of a surrogate pair. */
+function clampIndex(text: string, index: number): number {
+  const clampedIndex = Math.max(0, Math.min(index, text.length));
+  const isInSurrogatePair = (text.codePointAt(clampedIndex - 1) ?? 0) > 0xffff;
+  return isInSurrogatePair ? clampedIndex - 1 : clampedIndex;
+}
+
+/**
+ * Orders the selection and limits it to the text. An input can report a reversed selection, or
+ * keep a stale one after dictation replaces its text.
+ */
+function normalizeSelection({ text, selection: { start, end } }: EditorState): EditorState {
+  const selection = {
+    start: clampIndex(text, Math.min(start, end)),
+    end: clampIndex(text, Math.max(start, end)),
+  };
+  return { text, selection };
+}
+
 /** Applies non-overlapping `replacements` and keeps the selection on the same characters. */
 function applyReplacements(state: EditorState, replacements: Replacement[]): EditorState {
   const ordered = [...replacements].sort((a, b) => a.start - b.start || a.end - b.end);
@@ -51,17 +70,17 @@ function applyReplacements(state: EditorState, replacements: Replacement[]): Edi
 function listSelectedLines({ text, selection }: EditorState): Line[] {
   let start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
   const lines: Line[] = [];
-  do {
-    const lineBreakIndex = text.indexOf('\n', start);
-    const end = lineBreakIndex === -1 ? text.length : lineBreakIndex;
-    lines.push({ start, text: text.slice(start, end) });
-    start = end + 1;
-  } while (start < selection.end);
+  for (const lineText of text.slice(start).split('\n')) {
+    lines.push({ start, text: lineText });
+    start += lineText.length + 1;
+    if (start >= selection.end) break;
+  }
   return lines.length === 1 ? lines : lines.filter((line) => line.text.trim() !== '');
 }
 
 /** Removes `marker` when every selected line has it. Otherwise it replaces each line's marker. */
-export function toggleLineMarker(state: EditorState, marker: LineMarker): EditorState {
+export function toggleLineMarker(inputState: EditorState, marker: LineMarker): EditorState {
+  const state = normalizeSelection(inputState);
   const lines = listSelectedLines(state);
   const isApplied = lines.every((line) => line.text.startsWith(marker));
   return applyReplacements(
@@ -148,7 +167,8 @@ function createWrap(target: TextRange, spans: TextRange[], marker: InlineMarker)
  * Toggles `marker` around the selection, or around the word at the cursor. Between words it inserts
  * an empty pair. Each line is marked separately, because emphasis cannot span paragraphs.
  */
-export function toggleInlineMarker(state: EditorState, marker: InlineMarker): EditorState {
+export function toggleInlineMarker(inputState: EditorState, marker: InlineMarker): EditorState {
+  const state = normalizeSelection(inputState);
   const lines = listSelectedLines(state)
     .map(removeBlockPrefix)
     .map((line) => {
