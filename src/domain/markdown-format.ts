@@ -151,9 +151,9 @@ function createUnwrap({ start, end }: TextRange, marker: InlineMarker): Replacem
   ];
 }
 
-/** Encloses `target` in `marker`, merging it with the `spans` that it overlaps. */
+/** Encloses `target` in `marker`, merging it with the `spans` that it overlaps or touches. */
 function createWrap(target: TextRange, spans: TextRange[], marker: InlineMarker): Replacement[] {
-  const overlapping = spans.filter(({ start, end }) => start < target.end && target.start < end);
+  const overlapping = spans.filter(({ start, end }) => start <= target.end && target.start <= end);
   const start = Math.min(target.start, overlapping[0]?.start ?? Infinity);
   const end = Math.max(target.end, overlapping.at(-1)?.end ?? 0);
   return [
@@ -164,11 +164,38 @@ function createWrap(target: TextRange, spans: TextRange[], marker: InlineMarker)
 }
 
 /**
+ * Moves a cursor that is just before the closing `marker` of non-empty emphasis past it. Trailing
+ * spaces move too, because a marker after a space closes nothing. Returns null for any other state.
+ */
+function exitEmphasis({ text, selection }: EditorState, marker: InlineMarker): EditorState | null {
+  if (selection.start !== selection.end || !text.startsWith(marker, selection.start)) return null;
+  const lineStart = text.slice(0, selection.start).lastIndexOf('\n') + 1;
+  const lineHead = text.slice(lineStart, selection.start).trimEnd();
+  const [lineTail = ''] = text.slice(selection.start).split('\n', 1);
+  const trimmedLine = { start: 0, text: lineHead + lineTail };
+  const runEnd = lineHead.length + lineTail.search(/[^*]|$/);
+  const spans = listMarkedSpans(removeBlockPrefix(trimmedLine), marker, lineHead.length);
+  const span = spans.find(({ end }) => end === runEnd);
+  if (!span || !/[^*]/.test(lineHead.slice(span.start))) return null;
+
+  const contentEnd = lineStart + lineHead.length;
+  const spaces = text.slice(contentEnd, selection.start);
+  const cursorIndex = selection.start + marker.length;
+  return {
+    text: text.slice(0, contentEnd) + marker + spaces + text.slice(cursorIndex),
+    selection: { start: cursorIndex, end: cursorIndex },
+  };
+}
+
+/**
  * Toggles `marker` around the selection, or around the word at the cursor. Between words it inserts
- * an empty pair. Each line is marked separately, because emphasis cannot span paragraphs.
+ * an empty pair, and at the end of emphasis it moves the cursor out. Each line is marked
+ * separately, because emphasis cannot span paragraphs.
  */
 export function toggleInlineMarker(inputState: EditorState, marker: InlineMarker): EditorState {
   const state = normalizeSelection(inputState);
+  const exitedState = exitEmphasis(state, marker);
+  if (exitedState) return exitedState;
   const lines = listSelectedLines(state)
     .map(removeBlockPrefix)
     .map((line) => {
