@@ -27,7 +27,7 @@ export interface FileStorage {
   deleteFile(uri: string): Promise<void>;
   /** Deletes `uri` only when it is a copy in the app's cache, never the user's original. */
   deleteTemporaryFile(uri: string): Promise<void>;
-  /** Empties `temporary` and the pickers' cache directories, except for the file at `keepUri`. */
+  /** Empties `temporary` and the pickers' directories, except for the file at `keepUri`. */
   clearTemporaryFiles(keepUri?: string): Promise<void>;
   /** Empties the memory and disk caches of decoded images. */
   clearImageCaches(): Promise<void>;

@@ -1,5 +1,6 @@
 import { File, Paths, type Directory } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
 import { createFileStorage } from './file-storage';
 
@@ -147,6 +148,14 @@ describe('clearTemporaryFiles', () => {
       expect(file.exists).toBe(false);
     },
   );
+
+  test('empties the document picker’s inbox on iOS only', async () => {
+    const file = createFile(Paths.document.parentDirectory, 'tmp', 'app-Inbox', 'backup.json');
+
+    await fileStorage.clearTemporaryFiles();
+
+    expect(file.exists).toBe(Platform.OS !== 'ios');
+  });
 
   test('keeps only the file at keepUri', async () => {
     const keptFile = createFile(Paths.cache, 'ImagePicker', 'pending.jpg');

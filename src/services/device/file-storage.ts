@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 
 import { openReader, openWriter } from './file-handles';
 import type { FileStorage, StorageDirectory } from '../file-storage';
@@ -9,6 +10,14 @@ const MODULE_CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'Ima
 
 function listEntries(directory: Directory): (Directory | File)[] {
   return directory.exists ? directory.list() : [];
+}
+
+/** The iOS document picker copies each picked file to `tmp/<bundle identifier>-Inbox`. */
+function listInboxDirectories(): Directory[] {
+  if (Platform.OS !== 'ios') return [];
+  return listEntries(new Directory(Paths.document.parentDirectory, 'tmp')).filter(
+    (entry): entry is Directory => entry instanceof Directory && entry.name.endsWith('-Inbox'),
+  );
 }
 
 async function deleteFile(uri: string): Promise<void> {
@@ -63,6 +72,7 @@ export function createFileStorage(notebookName: string): FileStorage {
       const directories = [
         new Directory(getDirectoryUri('temporary')),
         ...MODULE_CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)),
+        ...listInboxDirectories(),
       ];
       for (const entry of directories.flatMap(listEntries)) {
         if (entry.name !== keptFileName) entry.delete();

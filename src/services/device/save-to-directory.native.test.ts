@@ -78,3 +78,33 @@ test('rejects when the copy fails', async () => {
 
   await expect(saveToDirectory(outgoingFile)).rejects.toThrow('ENOSPC');
 });
+
+test('deletes the partial file of a failed copy', async () => {
+  jest.mocked(File.prototype.copy).mockImplementation(async () => {
+    new File(outputDirectory, FILE_NAME).write('new ba');
+    throw new Error('ENOSPC');
+  });
+
+  await expect(saveToDirectory(outgoingFile)).rejects.toThrow('ENOSPC');
+
+  expect(readOutputFiles()).toEqual({});
+});
+
+test('rejects and deletes a copy that is shorter than the source', async () => {
+  jest.mocked(File.prototype.copy).mockImplementation(async () => {
+    new File(outputDirectory, FILE_NAME).write('new ba');
+  });
+
+  await expect(saveToDirectory(outgoingFile)).rejects.toThrow('size 10');
+
+  expect(readOutputFiles()).toEqual({});
+});
+
+test('keeps an earlier file of the same name when the copy fails', async () => {
+  new File(outputDirectory, FILE_NAME).write('first backup');
+  jest.mocked(File.prototype.copy).mockRejectedValue(new Error('EIO'));
+
+  await expect(saveToDirectory(outgoingFile)).rejects.toThrow('EIO');
+
+  expect(readOutputFiles()).toEqual({ [FILE_NAME]: 'first backup' });
+});
