@@ -21,7 +21,10 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
           {children}
         </View>
         {sheet && (
-          <SheetFrame key={`sheet-${sheet.id}`} onDismiss={sheet.dismiss}>
+          <SheetFrame
+            key={`sheet-${sheet.id}`}
+            onDismiss={sheet.isDismissible ? sheet.dismiss : undefined}
+          >
             {sheet.content}
           </SheetFrame>
         )}

@@ -9,8 +9,13 @@ export interface Toast {
 
 export type CloseSheet<Result> = (result?: Result) => void;
 
+interface SheetOptions {
+  /** When false, the scrim, a drag and Android's back button do not close the sheet. */
+  isDismissible?: boolean;
+}
+
 interface OverlayState {
-  sheet: { id: number; content: ReactNode; dismiss: () => void } | null;
+  sheet: { id: number; content: ReactNode; isDismissible: boolean; dismiss: () => void } | null;
   toast: (Toast & { id: number }) | null;
 }
 
@@ -22,6 +27,7 @@ export function createOverlayStore() {
   /** Resolves with the value passed to `close`, or undefined when the user dismisses the sheet. */
   function openSheet<Result = void>(
     renderContent: (close: CloseSheet<Result>) => ReactNode,
+    { isDismissible = true }: SheetOptions = {},
   ): Promise<Result | undefined> {
     store.getState().sheet?.dismiss();
     const id = nextId++;
@@ -33,7 +39,7 @@ export function createOverlayStore() {
       // An earlier toast would cover the sheet's buttons.
       store.setState({
         toast: null,
-        sheet: { id, content: renderContent(close), dismiss: () => close() },
+        sheet: { id, content: renderContent(close), isDismissible, dismiss: () => close() },
       });
     });
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -16,21 +16,35 @@ import { Touchable } from '../ui/touchable';
 
 const ENTER_DISTANCE = 320;
 const DISMISS_DISTANCE = 72;
+/** Longer than the interval between the taps of a double tap. */
+const TOUCH_BLOCK_DURATION_MS = 350;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 
-function useAndroidBackButton(onPress: () => void) {
+/** Consumes the back button even without `onPress`, so the screen under the sheet stays. */
+function useAndroidBackButton(onPress: (() => void) | undefined) {
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
+      onPress?.();
       return true;
     });
     return () => subscription.remove();
   }, [onPress]);
 }
 
+/** Covers a new sheet, so that the second tap of a double tap reaches none of its controls. */
+function TouchBlocker() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), TOUCH_BLOCK_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
 interface SheetFrameProps {
-  onDismiss: () => void;
+  /** Absent when only the sheet's own controls can close it. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -47,10 +61,11 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps) {
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
+    .enabled(onDismiss !== undefined)
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onDismiss();
+      if (translationY > DISMISS_DISTANCE) onDismiss?.();
       else offset.set(withTiming(0, TIMING));
     });
 
@@ -73,19 +88,20 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps) {
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: SCRIM_COLOR }, scrimStyle]}
       >
-        <Touchable aria-label="Dismiss" className="flex-1" onPress={onDismiss} />
+        {onDismiss && <Touchable aria-label="Dismiss" className="flex-1" onPress={onDismiss} />}
       </Animated.View>
       <Animated.View style={[{ flexShrink: 1 }, panelStyle]}>
         <View className="shrink rounded-t-sheet bg-surface">
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="items-center pb-3.5 pt-2.5">
-              <View className="h-1 w-9 rounded-full bg-chartBar" />
+              {onDismiss && <View className="h-1 w-9 rounded-full bg-chartBar" />}
             </View>
           </GestureDetector>
           {children}
           <Animated.View style={spacerStyle} />
         </View>
       </Animated.View>
+      <TouchBlocker />
     </Animated.View>
   );
 }
