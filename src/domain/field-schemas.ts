@@ -52,9 +52,13 @@ export function createOptionalDateSchema(label: string) {
 
 /** Parses to a UTC ISO string, so that timestamps order correctly as text. */
 function createTimestampSchema(label: string) {
-  return z.iso
-    .datetime({ offset: true, error: `The ${label} must be a date and time with a time zone.` })
-    .transform((timestamp) => new Date(timestamp).toISOString());
+  return (
+    z.iso
+      .datetime({ offset: true, error: `The ${label} must be a date and time with a time zone.` })
+      .transform((timestamp) => new Date(timestamp).toISOString())
+      // An offset can move the UTC time outside the four-digit years, which this schema rejects.
+      .pipe(z.iso.datetime(`The ${label} must be between the years 0 and 9999.`))
+  );
 }
 
 /** A list of names that are unique ignoring case. Absent and null input parse to an empty list. */

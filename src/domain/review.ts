@@ -23,6 +23,8 @@ export const REVIEW_STATUS_LABELS: Record<ReviewStatus, string> = {
 export const REVIEW_BODY_MAX_LENGTH = 100_000;
 export const UNTITLED_REVIEW_TITLE = 'Untitled review';
 export const REVIEW_OUTLINE = '## Narrative structure\n\n\n## Colour\n';
+/** The backup's JSON parser drops a leading U+FEFF, so a stored one would not survive import. */
+const LEADING_BYTE_ORDER_MARKS = /^\uFEFF+/;
 const EXCERPT_SOURCE_LENGTH = 2_000;
 const EXCERPT_MAX_LENGTH = 160;
 
@@ -32,7 +34,7 @@ export const reviewFieldsSchema = z.object({
   // The body is not trimmed: its whitespace is Markdown structure and the writer's position.
   body: z
     .string('The review must be text.')
-    .overwrite(removeNullCharacters)
+    .overwrite((body) => removeNullCharacters(body).replace(LEADING_BYTE_ORDER_MARKS, ''))
     .refine(
       (body) => isWithinLength(body, REVIEW_BODY_MAX_LENGTH),
       formatLengthMessage('review', REVIEW_BODY_MAX_LENGTH),
