@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useOverlay } from '@/components/overlay/use-overlay';
 import { useColors } from '@/components/ui/theme-scope';
 import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { DialogueEditorScreen } from '@/features/dialogue/dialogue-editor-screen';
@@ -31,6 +32,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator() {
   const { background } = useColors();
+  const { showToast } = useOverlay();
   const recoverPreviousLaunch = useLaunchRecovery();
   const navigationRef = useNavigationContainerRef<StackParams>();
   const isMotionReduced = useReducedMotion();
@@ -41,7 +43,9 @@ export function RootNavigator() {
 
   async function resumePendingImage() {
     const imageUri = await recoverPreviousLaunch();
-    if (imageUri !== null) navigationRef.navigate('MaterialEditor', { imageUri });
+    if (imageUri === null) return;
+    navigationRef.navigate('MaterialEditor', { imageUri });
+    showToast({ message: 'Movie Notes had to restart. Here’s the picture you were adding.' });
   }
 
   return (
@@ -53,6 +57,8 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // The full-screen back swipe of iOS 26 would compete with sliders and the viewer's pager.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'fade' : 'default',
           animationDuration: TRANSITION_DURATION_MS,
         }}
