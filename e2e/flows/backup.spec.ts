@@ -42,7 +42,7 @@ function readImageDigests(page: Page, notebookName: string) {
 async function importFile(preview: Preview, file: Awaited<ReturnType<typeof exportFile>>) {
   await preview.pickFile('Import a backup', file);
   await preview.press('Import');
-  await expect(preview.getText(/^Imported \d+ records\.$/)).toBeVisible();
+  await expect(preview.getText(/^Imported \d+ entries\.$/)).toBeVisible();
 }
 
 test('acceptance 12: Export, Clear all, then Import restores every field and image', async ({
@@ -64,7 +64,7 @@ test('acceptance 12: Export, Clear all, then Import restores every field and ima
     await preview.enterText('Type DELETE to confirm', 'DELETE');
     await preview.press('Erase everything');
     await expect(preview.getText('All data cleared.')).toBeVisible();
-    await expect(page.getByRole('group', { name: '0 records', exact: true })).toBeVisible();
+    await expect(page.getByRole('group', { name: '0 entries', exact: true })).toBeVisible();
     expect(await readImageDigests(page, 'dev-sample')).toEqual([]);
   });
 
@@ -83,4 +83,14 @@ test('acceptance 12: Export, Clear all, then Import restores every field and ima
     expect(await readImageDigests(page, 'dev-empty')).toEqual(expectedDigests);
     expect(readContent((await exportFile(preview)).buffer)).toEqual(expectedContent);
   });
+});
+
+test('a double tap does not dismiss the sheet that its first tap opens', async ({ preview }) => {
+  await preview.launch({ notebook: 'empty' });
+  await preview.press('Settings');
+
+  await preview.getButton('Export all data').dblclick({ delay: 50 });
+
+  await preview.press('Share backup');
+  await expect(preview.getText(/^Check that the file arrived/)).toBeVisible();
 });

@@ -54,12 +54,17 @@ test('settings and export', async ({ page, preview, capture }) => {
   await capture('settings-export-missing-images');
   await preview.press('Close');
 
+  await preview.press('Clear all data');
+  await preview.press('Continue to clear');
+  await capture('settings-clear-after-share');
+  await preview.press('Cancel');
+
   await page.getByRole('switch', { name: 'Film lookup' }).click();
   await preview.scrollBy(1_000);
   await capture('settings-lookup-off');
 
   await page.evaluate(() => {
-    navigator.storage.estimate = async () => ({ quota: 0, usage: 0 });
+    Cache.prototype.put = () => Promise.reject(new Error('QuotaExceededError'));
   });
   await preview.press('Export all data');
   await preview.getButton('Try again').waitFor();
@@ -86,7 +91,7 @@ test('import and clear all', async ({ page, preview, capture }) => {
   await preview.getText('39%').waitFor();
   await capture('settings-import-progress');
   await resumeFileReads();
-  await preview.getText('Imported 14 records.').waitFor();
+  await preview.getText('Imported 14 entries.').waitFor();
   await capture('settings-imported');
 
   await preview.press('Clear all data');
@@ -103,4 +108,12 @@ test('import and clear all', async ({ page, preview, capture }) => {
   await preview.pickFile('Import a backup', upload);
   await preview.getButton('Import').waitFor();
   await capture('settings-import-into-empty');
+  await preview.press('Cancel');
+
+  await preview.press('Back');
+  const backup = JSON.parse(BACKUP_TEXT);
+  backup.images[0] = { name: backup.images[0].name, missing: true };
+  await preview.pickFile('Moving phones? Import a backup', createUpload(JSON.stringify(backup)));
+  await preview.getButton('Import').waitFor();
+  await capture('settings-import-missing-image');
 });

@@ -9,12 +9,12 @@ const DESCRIPTIONS = {
   truncated: 'This file is incomplete. It may not have finished copying or downloading.',
   damaged: 'This backup is damaged and can’t be read.',
   newerVersion: 'This backup was made by a newer version of Movie Notes. Update the app first.',
-  invalidRecord: 'A record isn’t valid.',
-  tooManyRecords: `A backup can hold at most ${formatNumber(MAX_RECORD_COUNT)} records.`,
-  itemTooLarge: `A backup can’t hold an image or record larger than ${MAX_ITEM_SIZE_TEXT}.`,
+  invalidRecord: 'An entry isn’t valid.',
+  tooManyRecords: `A backup can hold at most ${formatNumber(MAX_RECORD_COUNT)} entries.`,
+  itemTooLarge: `A backup can’t hold an image or entry larger than ${MAX_ITEM_SIZE_TEXT}.`,
   nestedTooDeeply: `A backup can’t be nested more than ${MAX_NESTING_DEPTH} levels deep.`,
   insufficientSpace: 'There isn’t enough free space on this phone.',
-  storageFailure: 'A file couldn’t be read or written. Check your free space and try again.',
+  storageFailure: 'A file couldn’t be read or written. Free up some space and try again.',
 };
 
 export type BackupErrorCode = keyof typeof DESCRIPTIONS;

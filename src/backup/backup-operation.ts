@@ -4,6 +4,8 @@ export interface OperationOptions {
   signal?: AbortSignal;
   /** Receives the completed fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** Called when an import starts to commit, after which `signal` has no effect. */
+  onCommit?: () => void;
 }
 
 export type BackupResult<Value> =

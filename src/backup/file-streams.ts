@@ -22,16 +22,16 @@ export async function readFileChunks(
   }
 }
 
-/** Creates the file at `uri` from what `produce` writes, and verifies its size on disk. */
+/** Creates the file at `uri` from what `writeContent` writes, and verifies its size on disk. */
 export async function writeFileChunks(
   fileStorage: FileStorage,
   uri: string,
-  produce: (write: ByteWriter['write']) => Promise<void>,
+  writeContent: (write: ByteWriter['write']) => Promise<void>,
 ): Promise<number> {
   const writer = await fileStorage.openWriter(uri);
   let byteCount = 0;
   try {
-    await produce((bytes) => {
+    await writeContent((bytes) => {
       byteCount += bytes.length;
       return writer.write(bytes);
     });

@@ -41,12 +41,12 @@ function getImageName({ kind, record }: BackupRecord): string | null {
  */
 export class ItemValidator {
   readonly recordCounts = createRecordCounts(() => 0);
-  missingImageCount = 0;
 
   private imageCount = 0;
   private readonly links = new LinkValidator();
   private readonly categoryNameKeys = new Set<string>();
   private readonly referencedImageNames = new Set<string>();
+  private readonly missingImageNames = new Set<string>();
   private firstProblem: ItemProblem | null = null;
 
   /** Returns the parsed record, or null when this or an earlier item is invalid. */
@@ -65,7 +65,7 @@ export class ItemValidator {
     const { data: parsed, error } = backupRecordSchema.safeParse({ kind, record: value });
     if (error) return this.rejectItem(location, value, error);
     if (!this.links.addId(kind, parsed.record.id)) {
-      this.addProblem(location, 'An earlier record has the same id.');
+      this.addProblem(location, 'An earlier entry has the same id.');
     }
     this.checkUniqueValues(parsed, location);
     this.links.addLinks(parsed, location);
@@ -86,8 +86,18 @@ export class ItemValidator {
     const byteCount = getDecodedSize(image.data ?? []);
     if (byteCount === null) this.addProblem(location, DAMAGED_IMAGE_MESSAGE);
     else if (byteCount > MAX_ITEM_BYTES) throw new BackupError('itemTooLarge');
-    if (image.missing) this.missingImageCount += 1;
-    return this.firstProblem ? null : image;
+    if (this.firstProblem) return null;
+    if (byteCount !== 0) return image;
+    this.missingImageNames.add(image.name);
+    return { name: image.name, missing: true };
+  }
+
+  /** Counts the images that records reference. An image without any bytes is missing. */
+  countImages(): { imageCount: number; missingImageCount: number } {
+    const missingImageCount = [...this.missingImageNames].filter((name) =>
+      this.referencedImageNames.has(name),
+    ).length;
+    return { imageCount: this.referencedImageNames.size - missingImageCount, missingImageCount };
   }
 
   /** Throws an error that names the first invalid item, if there is one. */
@@ -133,7 +143,7 @@ export class ItemValidator {
     const imageName = getImageName(parsed);
     if (imageName === null) return;
     if (this.referencedImageNames.has(imageName)) {
-      this.addProblem(location, 'An earlier record uses the same image.');
+      this.addProblem(location, 'An earlier entry uses the same image.');
     }
     this.referencedImageNames.add(imageName);
   }

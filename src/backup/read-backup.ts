@@ -10,6 +10,7 @@ import { ItemValidator } from './item-validator';
 
 export interface BackupSummary extends BackupHeader {
   recordCounts: RecordCounts;
+  imageCount: number;
   /** How many image files were already missing when the backup was made. */
   missingImageCount: number;
 }
@@ -72,6 +73,6 @@ export async function readBackup(
   return {
     ...headerValues,
     recordCounts: items.recordCounts,
-    missingImageCount: items.missingImageCount,
+    ...items.countImages(),
   };
 }

@@ -96,6 +96,7 @@ export function restoreBackup(
     // Selected before the commit, so that no failure can leave the store behind the database.
     const index = await selectNotebookIndex(client);
     throwIfCancelled(options.signal);
+    options.onCommit?.();
     return { summary, index };
   });
 }

@@ -26,6 +26,7 @@ export interface BackupFile extends OutgoingFile {
   byteCount: number;
   recordCount: number;
   imageCount: number;
+  missingImageNames: string[];
   /** The titles of the films and materials whose image file no longer exists. */
   missingImageTitles: string[];
 }
@@ -37,10 +38,15 @@ interface BackupSource {
   lookupEnabled: boolean;
 }
 
+interface WriteOptions extends OperationOptions {
+  /** Temporary files that the export must not replace. */
+  reservedFileNames?: ReadonlySet<string>;
+}
+
 interface ImageFile {
   name: string;
   title: string;
-  /** Null when the file is missing. */
+  /** Null when the file is missing or empty. */
   byteCount: number | null;
 }
 
@@ -49,12 +55,11 @@ interface WriteContext extends BackupSource {
   /** Applies the rules of import, so that export cannot produce a file that import refuses. */
   validator: ItemValidator;
   /** Reports `byteCount` more source bytes as written, and throws after a cancellation. */
-  advance: (byteCount: number) => void;
+  reportProgress: (byteCount: number) => void;
 }
 
-/** Weighs records against image bytes, for progress and for the free space estimate. */
+/** Weighs records against image bytes, for progress. */
 const ESTIMATED_RECORD_BYTES = 500;
-const BASE64_EXPANSION = 4 / 3;
 
 async function listImageFiles({ fileStorage, index }: BackupSource): Promise<ImageFile[]> {
   const references = [
@@ -69,25 +74,21 @@ async function listImageFiles({ fileStorage, index }: BackupSource): Promise<Ima
       const description = `The image for “${title}” is larger than ${MAX_ITEM_SIZE_TEXT}. Replace it first.`;
       throw new BackupError('itemTooLarge', description);
     }
-    images.push({ name, title, byteCount });
+    images.push({ name, title, byteCount: byteCount || null });
   }
   return images;
 }
 
 async function writeRecords(context: WriteContext, kind: RecordKind): Promise<void> {
-  const { database, output, validator, advance } = context;
+  const { database, output, validator, reportProgress } = context;
   let separator = '';
   await output.append(`,\n"${kind}":[`);
   await database.run((client) =>
     forEachRecord(client, kind, async (row) => {
-      advance(ESTIMATED_RECORD_BYTES);
+      reportProgress(ESTIMATED_RECORD_BYTES);
       const parsed = validator.addRecord(kind, row);
       if (!parsed) return;
-      const json = JSON.stringify(parsed.record);
-      if (new TextEncoder().encode(json).length > MAX_ITEM_BYTES) {
-        throw new BackupError('itemTooLarge');
-      }
-      await output.append(`${separator}\n${json}`);
+      await output.append(`${separator}\n${JSON.stringify(parsed.record)}`);
       separator = ',';
     }),
   );
@@ -95,14 +96,14 @@ async function writeRecords(context: WriteContext, kind: RecordKind): Promise<vo
 }
 
 async function writeImage(context: WriteContext, { name, byteCount }: ImageFile): Promise<void> {
-  const { fileStorage, output, validator, advance } = context;
+  const { fileStorage, output, validator, reportProgress } = context;
   validator.addImage({ name, data: [] });
   if (byteCount === null) return output.append(JSON.stringify({ name, missing: true }));
 
   let readByteCount = 0;
   await output.append(`{"name":${JSON.stringify(name)},"data":[`);
   await readFileChunks(fileStorage, fileStorage.getUri('images', name), async (chunk) => {
-    advance(chunk.length);
+    reportProgress(chunk.length);
     await output.append(`${readByteCount === 0 ? '' : ','}\n"${encodeBase64(chunk)}"`);
     readByteCount += chunk.length;
   });
@@ -129,10 +130,22 @@ async function writeDocument(context: WriteContext, images: readonly ImageFile[]
   await output.flush();
 }
 
-/** Streams the notebook to a temporary file. A failure or cancellation leaves no file. */
+function createFileName(reservedFileNames: ReadonlySet<string>): string {
+  const baseName = `movie-notes-${getToday()}`;
+  let fileName = `${baseName}.json`;
+  for (let copyNumber = 2; reservedFileNames.has(fileName); copyNumber += 1) {
+    fileName = `${baseName}-${copyNumber}.json`;
+  }
+  return fileName;
+}
+
+/**
+ * Streams the notebook to a temporary file. A failure or cancellation leaves no file. Free space is
+ * not checked first, because the figure that iOS reports omits purgeable space.
+ */
 export async function writeBackup(
   source: BackupSource,
-  { signal, onProgress }: OperationOptions,
+  { signal, onProgress, reservedFileNames = new Set() }: WriteOptions,
 ): Promise<BackupFile> {
   const { fileStorage } = source;
   const recordCount = sumRecordCounts(countRecords(source.index));
@@ -144,23 +157,21 @@ export async function writeBackup(
   );
 
   let completedByteCount = 0;
-  function advance(byteCount: number): void {
+  function reportProgress(byteCount: number): void {
     throwIfCancelled(signal);
     completedByteCount += byteCount;
     onProgress?.(completedByteCount / totalByteCount);
   }
 
-  const fileName = `movie-notes-${getToday()}.json`;
+  const fileName = createFileName(reservedFileNames);
   const uri = fileStorage.getUri('temporary', fileName);
   try {
-    // An earlier export of the same day would count against the free space.
-    await fileStorage.deleteFile(uri);
-    if (totalByteCount * BASE64_EXPANSION > (await fileStorage.getFreeSpace())) {
-      throw new BackupError('insufficientSpace');
-    }
     const byteCount = await writeFileChunks(fileStorage, uri, (write) => {
       const output = new BufferedTextWriter(write);
-      return writeDocument({ ...source, output, validator: new ItemValidator(), advance }, images);
+      return writeDocument(
+        { ...source, output, validator: new ItemValidator(), reportProgress },
+        images,
+      );
     });
     throwIfCancelled(signal);
     const missingImages = images.filter((image) => image.byteCount === null);
@@ -171,6 +182,7 @@ export async function writeBackup(
       byteCount,
       recordCount,
       imageCount: images.length - missingImages.length,
+      missingImageNames: missingImages.map((image) => image.name),
       missingImageTitles: missingImages.map((image) => image.title),
     };
   } catch (error) {

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { getToday } from '@/domain/dates';
 import {
+  createBackupDocument,
   createLinkedRecords,
   createPickedFile,
   exportBytes,
@@ -49,6 +50,25 @@ describe('exportBackup', () => {
     expect(file.fileName).toBe(`movie-notes-${getToday()}.json`);
   });
 
+  it('does not replace a file that was shared', async () => {
+    const { actions, device } = await openTestNotebook();
+    await actions.shareBackup(getSuccessValue(await actions.exportBackup()));
+
+    await actions.exportBackup();
+
+    expect(await device.fileStorage.listFileNames('temporary')).toEqual([
+      `movie-notes-${getToday()}.json`,
+      `movie-notes-${getToday()}-2.json`,
+    ]);
+  });
+
+  it('succeeds when the reported free space is too low but the write fits', async () => {
+    const { actions, device } = await openLargeNotebook();
+    device.fileStorage.getFreeSpace = async () => 0;
+
+    expect(await actions.exportBackup()).toMatchObject({ status: 'success' });
+  });
+
   it('reports a missing image file without failing', async () => {
     const materials = [createMaterialFixture({ title: 'Pier', imageUri: 'pier.jpg' })];
     const films = [createFilmFixture({ posterUri: 'poster.jpg' })];
@@ -78,12 +98,13 @@ describe('exportBackup', () => {
     expect(await device.fileStorage.listFileNames('temporary')).toEqual([]);
   });
 
-  it('refuses a notebook larger than the free space', async () => {
+  it('asks for free space when the disk fills', async () => {
     const { actions, device } = await openLargeNotebook();
     device.fileStorage.freeSpace = 700_000;
 
     expect(await actions.exportBackup()).toMatchObject({
-      message: 'There isn’t enough free space on this phone. Nothing was exported.',
+      message:
+        'A file couldn’t be read or written. Free up some space and try again. Nothing was exported.',
     });
   });
 
@@ -135,6 +156,24 @@ describe('the last export time', () => {
     await actions.shareBackup(getSuccessValue(await actions.exportBackup()));
 
     expect((await device.readStoredState()).settings.lastExportAt).toEqual(expect.any(String));
+  });
+
+  it('is removed by an import', async () => {
+    const { actions, device } = await openTestNotebook();
+    await actions.shareBackup(getSuccessValue(await actions.exportBackup()));
+
+    await actions.importBackup(createPickedFile(device, createBackupDocument()));
+
+    expect((await device.readStoredState()).settings.lastExportAt).toBeNull();
+  });
+
+  it('is removed by Clear all', async () => {
+    const { actions, store } = await openTestNotebook();
+    await actions.shareBackup(getSuccessValue(await actions.exportBackup()));
+
+    await actions.clearAllData();
+
+    expect(store.getState().settings.lastExportAt).toBeNull();
   });
 
   it('is not set when the directory picker is cancelled', async () => {
@@ -208,7 +247,7 @@ describe('importBackup', () => {
 
     expect(await actions.importBackup(uri)).toMatchObject({
       message:
-        'A file couldn’t be read or written. Check your free space and try again. Nothing was imported.',
+        'A file couldn’t be read or written. Free up some space and try again. Nothing was imported.',
     });
   });
 });

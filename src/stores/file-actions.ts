@@ -1,3 +1,4 @@
+import { writeFileChunks } from '@/backup/file-streams';
 import { toSafeFileName } from '@/domain/file-name';
 import { ignoreFailure } from '@/lib/ignore-failure';
 import type { PickedImage } from '@/services/image-picker';
@@ -13,12 +14,7 @@ export function createFileActions({ services }: ActionContext) {
 
   async function writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string> {
     const uri = fileStorage.getUri('temporary', fileName);
-    const writer = await fileStorage.openWriter(uri);
-    try {
-      await writer.write(bytes);
-    } finally {
-      await writer.close();
-    }
+    await writeFileChunks(fileStorage, uri, (write) => write(bytes));
     return uri;
   }
 

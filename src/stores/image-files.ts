@@ -2,12 +2,12 @@ import { createImageFileName } from '@/domain/file-name';
 import { listImageFileNames } from '@/domain/notebook';
 import { ignoreFailure } from '@/lib/ignore-failure';
 
-import type { ActionContext } from './notebook-state';
+import type { ActionContext, NotebookState } from './notebook-state';
 
 /** A form's image: already in the image directory, or a temporary file that Save will copy. */
 export type ImageDraft = { kind: 'stored'; fileName: string } | { kind: 'temporary'; uri: string };
 
-/** Failure leaves an orphan, which `deleteOrphanedImages` removes at the next launch. */
+/** Failure leaves an orphan, which `reconcileImageFiles` removes at the next launch. */
 export async function deleteImageFile(
   { services: { fileStorage } }: ActionContext,
   fileName: string | null,
@@ -44,10 +44,23 @@ export async function commitWithImage<Result>(
   return result;
 }
 
-/** Deletes the image files that no record references. Call it inside `runExclusive`. */
-export async function deleteOrphanedImages(context: ActionContext): Promise<void> {
-  const referencedFileNames = new Set(listImageFileNames(context.store.getState()));
-  for (const fileName of await context.services.fileStorage.listFileNames('images')) {
-    if (!referencedFileNames.has(fileName)) await deleteImageFile(context, fileName);
+/**
+ * Deletes the image files that no record references, and stores which referenced files are
+ * missing. Call it inside `runExclusive`.
+ */
+export async function reconcileImageFiles(context: ActionContext): Promise<void> {
+  const referencedNames = new Set(listImageFileNames(context.store.getState()));
+  const storedNames = new Set(await context.services.fileStorage.listFileNames('images'));
+  context.store.setState({
+    missingImageNames: [...referencedNames].filter((name) => !storedNames.has(name)),
+  });
+  for (const fileName of storedNames) {
+    if (!referencedNames.has(fileName)) await deleteImageFile(context, fileName);
   }
+}
+
+/** Counts the referenced images whose file exists, which are the ones that an export holds. */
+export function countStoredImages(state: NotebookState): number {
+  const missingNames = new Set(state.missingImageNames);
+  return listImageFileNames(state).filter((name) => !missingNames.has(name)).length;
 }

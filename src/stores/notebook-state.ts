@@ -8,6 +8,8 @@ import type { Settings } from './settings';
 
 export interface NotebookState extends NotebookIndex {
   settings: Settings;
+  /** The referenced images that had no file at the last launch, import or export. */
+  missingImageNames: readonly string[];
 }
 
 /** What every action needs. An action applies the domain rule, commits, then updates `store`. */

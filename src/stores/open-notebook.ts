@@ -13,7 +13,7 @@ import { createCategoryActions } from './category-actions';
 import { createDialogueActions } from './dialogue-actions';
 import { createFileActions } from './file-actions';
 import { createFilmActions } from './film-actions';
-import { deleteOrphanedImages } from './image-files';
+import { reconcileImageFiles } from './image-files';
 import { createMaterialActions } from './material-actions';
 import type { ActionContext, NotebookState } from './notebook-state';
 import { createProjectActions } from './project-actions';
@@ -23,6 +23,7 @@ import { createSettingsActions } from './settings-actions';
 import { createTaskActions } from './task-actions';
 
 function createActions(context: ActionContext) {
+  let hasDeletedLeftoverFiles = false;
   return {
     ...createBackupActions(context),
     ...createCategoryActions(context),
@@ -35,11 +36,16 @@ function createActions(context: ActionContext) {
     ...createSettingsActions(context),
     ...createTaskActions(context),
 
-    /** Deletes the files that a crash or an earlier share left, except the one at `keepUri`. */
+    /**
+     * Deletes the files that an earlier process left, except the one at `keepUri`. Later calls do
+     * nothing, because the temporary files are then this process's and may be in use.
+     */
     deleteLeftoverFiles: (keepUri?: string) =>
       context.runExclusive(async () => {
+        if (hasDeletedLeftoverFiles) return;
+        hasDeletedLeftoverFiles = true;
         await ignoreFailure(context.services.fileStorage.clearTemporaryFiles(keepUri));
-        await ignoreFailure(deleteOrphanedImages(context));
+        await ignoreFailure(reconcileImageFiles(context));
       }),
   };
 }
@@ -65,7 +71,7 @@ export async function openNotebook(services: AppServices): Promise<Notebook> {
     services.keyValueStorage.setItem(SETTINGS_KEYS.schemaVersion, String(SCHEMA_VERSION)),
   );
 
-  const store = createStore<NotebookState>(() => ({ ...index, settings }));
+  const store = createStore<NotebookState>(() => ({ ...index, settings, missingImageNames: [] }));
   const mutex = new Mutex();
   const runExclusive: ActionContext['runExclusive'] = (action) =>
     mutex.runExclusive(() => action(store.getState()));
@@ -75,4 +81,22 @@ export async function openNotebook(services: AppServices): Promise<Notebook> {
     actions: createActions({ database, services, store, runExclusive }),
     close: () => runExclusive(() => database.close()),
   };
+}
+
+const notebooksByServices = new WeakMap<AppServices, Promise<Notebook>>();
+
+/**
+ * Returns the one notebook of `services`; a failed open is retried by the next call. Android
+ * remounts the app in the same runtime when it recreates the activity. A second notebook would
+ * share the native SQLite connection, and read the first one's uncommitted transaction.
+ */
+export function openNotebookOnce(services: AppServices): Promise<Notebook> {
+  const notebook =
+    notebooksByServices.get(services) ??
+    openNotebook(services).catch((error: unknown) => {
+      notebooksByServices.delete(services);
+      throw error;
+    });
+  notebooksByServices.set(services, notebook);
+  return notebook;
 }

@@ -1,5 +1,6 @@
 import { deleteAllRecords, eraseDeletedContent } from '@/database/repositories/backup-repository';
 import { selectNotebookIndex } from '@/database/repositories/notebook-repository';
+import { ignoreFailure } from '@/lib/ignore-failure';
 
 import type { ActionContext } from './notebook-state';
 import { type Settings, SETTINGS_KEYS } from './settings';
@@ -12,6 +13,12 @@ export async function saveSetting<Key extends keyof Settings>(
 ): Promise<void> {
   await services.keyValueStorage.setItem(SETTINGS_KEYS[key], String(value));
   store.setState(({ settings }) => ({ settings: { ...settings, [key]: value } }));
+}
+
+/** Call it after replacing the records, which no earlier export holds. It never rejects. */
+export async function clearLastExportTime({ services, store }: ActionContext): Promise<void> {
+  store.setState(({ settings }) => ({ settings: { ...settings, lastExportAt: null } }));
+  await ignoreFailure(services.keyValueStorage.removeItem(SETTINGS_KEYS.lastExportAt));
 }
 
 export function createSettingsActions(context: ActionContext) {
@@ -30,7 +37,7 @@ export function createSettingsActions(context: ActionContext) {
 
     /**
      * Deletes every record, then every image, cached copy and trace in the database file. It
-     * rejects only when nothing was deleted. Settings are kept.
+     * rejects only when nothing was deleted. The lookup setting is kept.
      */
     clearAllData: () =>
       runExclusive(async () => {
@@ -39,6 +46,7 @@ export function createSettingsActions(context: ActionContext) {
           return selectNotebookIndex(client);
         });
         store.setState(emptyIndex);
+        await clearLastExportTime(context);
         const erasures = await Promise.allSettled([
           deleteAllImageFiles(),
           fileStorage.clearTemporaryFiles(),

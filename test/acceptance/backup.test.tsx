@@ -16,7 +16,7 @@ async function importFile(device: TestDevice, bytes: Uint8Array) {
   device.nextFileUri = createPickedFile(device, bytes);
   await press('Import a backup');
   await press('Import');
-  await screen.findByText('Imported 14 records.');
+  await screen.findByText('Imported 14 entries.');
 }
 
 async function readSeededSnapshot(records: ReturnType<typeof createLinkedRecords>) {
@@ -36,11 +36,11 @@ it('acceptance 12: Export, Clear all, then Import restores every field and image
   await enterText('Type DELETE to confirm', 'DELETE');
   await press('Erase everything');
   await screen.findByText('All data cleared.');
-  expect(screen.getByLabelText('0 records')).toBeOnTheScreen();
+  expect(screen.getByLabelText('0 entries')).toBeOnTheScreen();
   expect(device.fileStorage.files.size).toBe(0);
   await importFile(device, bytes);
 
-  expect(screen.getByLabelText('14 records')).toBeOnTheScreen();
+  expect(screen.getByLabelText('14 entries')).toBeOnTheScreen();
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Rewatch: 1 film' })).toBeOnTheScreen();
   expect(await readSnapshot(device)).toEqual(await readSeededSnapshot(records));

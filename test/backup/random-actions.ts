@@ -51,7 +51,7 @@ const nameLists = fc.uniqueArray(texts, {
   selector: (name) => toNameKey(name.replaceAll('\0', '')),
 });
 const dates = fc.option(fc.constantFrom('1999-12-31', '2024-02-29', '2026-03-01'));
-const imageBytes = fc.uint8Array({ maxLength: 64 });
+const imageBytes = fc.uint8Array({ minLength: 1, maxLength: 64 });
 const positions = fc.nat(20);
 const links = fc.option(positions);
 /** Null creates a record; a position edits one. */

@@ -57,9 +57,14 @@ export class MemoryFileStorage implements FileStorage {
 
   async openWriter(uri: string): Promise<ByteWriter> {
     const chunks: Uint8Array[] = [];
+    let byteCount = 0;
     this.files.set(uri, new Uint8Array());
     return {
-      write: async (bytes) => void chunks.push(bytes.slice()),
+      write: async (bytes) => {
+        byteCount += bytes.length;
+        if (byteCount > this.freeSpace) throw new Error(`ENOSPC while writing uri ${uri}`);
+        chunks.push(bytes.slice());
+      },
       close: async () => void this.files.set(uri, new Uint8Array(Buffer.concat(chunks))),
     };
   }

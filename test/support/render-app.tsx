@@ -24,7 +24,8 @@ export async function advanceTime(durationMs = 0) {
 
 /** Starts a new app instance on `device`, without waiting for its first screen. */
 export async function launchApp(device: TestDevice) {
-  render(<App services={device.services} />);
+  // The notebook is cached by the identity of `services`, and a new process has a new object.
+  render(<App services={{ ...device.services }} />);
   await advanceTime();
 }
 

@@ -6,8 +6,10 @@ import { POSTER_MOTIFS } from '@/components/poster/poster-motifs';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { POSTER_PALETTES } from '@/constants/poster-palettes';
 import { RAISED_SHADOW } from '@/constants/tokens';
+import { useDataFlows } from '@/features/settings/use-data-flows';
 
 /** Back to front. The indexes select from `POSTER_PALETTES` and `POSTER_MOTIFS`. */
 const FANNED_POSTERS = [
@@ -18,6 +20,7 @@ const FANNED_POSTERS = [
 
 export function WelcomeCard() {
   const navigation = useNavigation();
+  const { startImport } = useDataFlows();
   return (
     <Card className="gap-1.5 p-5">
       <View aria-hidden className="mb-2 h-28 items-center justify-end">
@@ -52,6 +55,14 @@ export function WelcomeCard() {
         className="mt-3"
         onPress={() => navigation.navigate('FilmEditor')}
       />
+      <Touchable className="-mx-2 -mb-3 min-h-11 justify-center" onPress={startImport}>
+        <Text color="textMuted" className="text-center">
+          Moving phones?{' '}
+          <Text variant="bodyStrong" color="accent">
+            Import a backup
+          </Text>
+        </Text>
+      </Touchable>
     </Card>
   );
 }

@@ -5,27 +5,40 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatLastEdited } from '@/domain/dates';
-import { listImageFileNames } from '@/domain/notebook';
 import { formatCount, formatNumber } from '@/domain/text';
+import { countStoredImages } from '@/stores/image-files';
 import { useNotebook } from '@/stores/notebook-context';
 
-function CountFigure({ count, noun }: { count: number; noun: string }) {
-  const label = count === 1 ? noun : `${noun}s`;
+interface CountFigureProps {
+  count: number;
+  singular: string;
+  plural: string;
+}
+
+function CountFigure({ count, singular, plural }: CountFigureProps) {
   return (
     <View
       accessible
       role="group"
-      aria-label={formatCount(count, noun)}
+      aria-label={formatCount(count, singular, plural)}
       className="flex-row items-baseline gap-1.5"
     >
       <Text variant="figure" color="accent">
         {formatNumber(count)}
       </Text>
       <Text variant="caption" color="textMuted">
-        {label}
+        {count === 1 ? singular : plural}
       </Text>
     </View>
   );
+}
+
+function getAdvice(isEmpty: boolean, hasExported: boolean): string {
+  if (isEmpty) return 'Moving from another phone? Import the file that you exported there.';
+  // A cancelled share is indistinguishable from a completed one.
+  if (hasExported)
+    return 'Movie Notes can’t tell whether the file arrived. Check that you have it somewhere safe.';
+  return 'One file holds it all. Keep it somewhere safe, or import it on a new phone.';
 }
 
 interface BackupCardProps {
@@ -35,8 +48,9 @@ interface BackupCardProps {
 
 export function BackupCard({ onExport, onImport }: BackupCardProps) {
   const recordCount = useNotebook((state) => sumRecordCounts(countRecords(state)));
-  const imageCount = useNotebook((state) => listImageFileNames(state).length);
+  const imageCount = useNotebook(countStoredImages);
   const lastExportAt = useNotebook((state) => state.settings.lastExportAt);
+  const isEmpty = recordCount === 0;
   return (
     <Card className="gap-3">
       <View className="gap-0.5">
@@ -44,23 +58,27 @@ export function BackupCard({ onExport, onImport }: BackupCardProps) {
           Backup
         </Text>
         <Text variant="overline" color="textMuted">
-          {lastExportAt ? `Last export ${formatLastEdited(lastExportAt)}` : 'Not exported yet'}
+          {lastExportAt ? `Last prepared ${formatLastEdited(lastExportAt)}` : 'Not exported yet'}
         </Text>
       </View>
       <View className="gap-1">
         <View className="flex-row flex-wrap gap-x-5">
-          <CountFigure count={recordCount} noun="record" />
-          <CountFigure count={imageCount} noun="picture" />
+          <CountFigure count={recordCount} singular="entry" plural="entries" />
+          <CountFigure count={imageCount} singular="picture" plural="pictures" />
         </View>
-        <Text color="textMuted">
-          {recordCount === 0
-            ? 'Moving from another phone? Import the file that you exported there.'
-            : 'One file holds it all. Keep it somewhere safe, or import it on a new phone.'}
-        </Text>
+        <Text color="textMuted">{getAdvice(isEmpty, lastExportAt !== null)}</Text>
       </View>
       <View className="mt-1 gap-2">
-        <Button icon="export" label="Export all data" onPress={onExport} />
-        <Button icon="import" label="Import a backup" variant="secondary" onPress={onImport} />
+        {isEmpty && <Button icon="import" label="Import a backup" onPress={onImport} />}
+        <Button
+          icon="export"
+          label="Export all data"
+          variant={isEmpty ? 'secondary' : 'primary'}
+          onPress={onExport}
+        />
+        {!isEmpty && (
+          <Button icon="import" label="Import a backup" variant="secondary" onPress={onImport} />
+        )}
       </View>
     </Card>
   );

@@ -11,6 +11,10 @@ export function formatFileSize(byteCount: number): string {
   return `${Math.round(byteCount / 100_000_000) / 10} GB`;
 }
 
+export function formatEntryCount(recordCount: number): string {
+  return formatCount(recordCount, 'entry', 'entries');
+}
+
 /** Explains which records were exported without their image, naming the first few `titles`. */
 export function describeMissingImages(titles: readonly string[]): string {
   const names = titles.slice(0, MAX_NAMED_TITLE_COUNT).map((title) => `“${title}”`);

@@ -4,6 +4,7 @@ import type { CloseSheet } from '@/components/overlay/overlay-store';
 import { SheetBody } from '@/components/overlay/sheet-body';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useActions } from '@/stores/notebook-context';
 
@@ -32,7 +33,7 @@ interface TypedConfirmationSheetProps {
 }
 
 export function TypedConfirmationSheet({ onCleared, close }: TypedConfirmationSheetProps) {
-  const { clearAllData } = useActions();
+  const { clearAllData, hasSharedBackup } = useActions();
   const [text, setText] = useState('');
   const [status, setStatus] = useState<'idle' | 'clearing' | 'failed'>('idle');
   const isConfirmed = text.normalize('NFKC').trim() === CONFIRMATION_WORD;
@@ -50,6 +51,12 @@ export function TypedConfirmationSheet({ onCleared, close }: TypedConfirmationSh
 
   return (
     <SheetBody title="This can’t be undone">
+      {hasSharedBackup() && (
+        <Notice
+          tone="accent"
+          message="Check that your backup arrived before you erase. If it’s still being sent, erasing can stop it."
+        />
+      )}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={text}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useActions, useServices } from '@/stores/notebook-context';
 
-import { describeMissingImages, formatFileSize } from './backup-text';
+import { describeMissingImages, formatEntryCount, formatFileSize } from './backup-text';
 
 type Destination = 'shareSheet' | 'directory';
 
@@ -29,7 +29,7 @@ function FileLabel({ file }: { file: BackupFile }) {
       </Text>
       <Text variant="caption" color="onHeaderMuted">
         {joinDetails([
-          formatCount(file.recordCount, 'record'),
+          formatEntryCount(file.recordCount),
           formatCount(file.imageCount, 'picture'),
           formatFileSize(file.byteCount),
         ])}
@@ -38,8 +38,15 @@ function FileLabel({ file }: { file: BackupFile }) {
   );
 }
 
+interface ExportReadySheetProps {
+  file: BackupFile;
+  /** Called once the file has gone to the share sheet or a directory. */
+  onSent: () => void;
+  close: () => void;
+}
+
 /** Stays open after sharing, so that a cancelled share does not cost another export. */
-export function ExportReadySheet({ file, close }: { file: BackupFile; close: () => void }) {
+export function ExportReadySheet({ file, onSent, close }: ExportReadySheetProps) {
   const { fileTransfer } = useServices();
   const { shareBackup, saveBackupToDirectory } = useActions();
   const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
@@ -52,8 +59,10 @@ export function ExportReadySheet({ file, close }: { file: BackupFile; close: () 
       if (destination === 'shareSheet') {
         await shareBackup(file);
         setNotice(NOTICES.shared);
+        onSent();
       } else if (await saveBackupToDirectory(file)) {
         setNotice(NOTICES.copied);
+        onSent();
       }
     } catch {
       setNotice(NOTICES[`${destination}Failed`]);

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import {
   countRecords,
   RECORD_KINDS,
-  type RecordCounts,
   type RecordKind,
   sumRecordCounts,
 } from '@/backup/backup-format';
@@ -15,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { formatDate, toLocalDate } from '@/domain/dates';
 import { formatCount, formatNumber } from '@/domain/text';
+import { countStoredImages } from '@/stores/image-files';
 import { useNotebook } from '@/stores/notebook-context';
 
 const KIND_LABELS: Record<RecordKind, string> = {
@@ -29,7 +29,13 @@ const KIND_LABELS: Record<RecordKind, string> = {
 
 const COUNT_COLUMN_CLASS_NAME = 'w-[27%] text-right';
 
-function CountTable({ current, incoming }: { current: RecordCounts; incoming: RecordCounts }) {
+interface CountRow {
+  label: string;
+  currentCount: number;
+  incomingCount: number;
+}
+
+function CountTable({ rows }: { rows: readonly CountRow[] }) {
   return (
     <View className="rounded-control border border-border bg-background px-3.5 py-2">
       <View aria-hidden className="mb-1 flex-row justify-end border-b border-border pb-1.5 pt-0.5">
@@ -40,20 +46,20 @@ function CountTable({ current, incoming }: { current: RecordCounts; incoming: Re
           Backup
         </Text>
       </View>
-      {RECORD_KINDS.map((kind) => (
+      {rows.map(({ label, currentCount, incomingCount }) => (
         <View
-          key={kind}
+          key={label}
           accessible
           role="group"
-          aria-label={`${KIND_LABELS[kind]}: ${current[kind]} now, ${incoming[kind]} in the backup`}
+          aria-label={`${label}: ${currentCount} now, ${incomingCount} in the backup`}
           className="flex-row items-center py-0.5"
         >
-          <Text className="flex-1">{KIND_LABELS[kind]}</Text>
+          <Text className="flex-1">{label}</Text>
           <Text color="textMuted" className={COUNT_COLUMN_CLASS_NAME}>
-            {formatNumber(current[kind])}
+            {formatNumber(currentCount)}
           </Text>
           <Text variant="bodyStrong" className={COUNT_COLUMN_CLASS_NAME}>
-            {formatNumber(incoming[kind])}
+            {formatNumber(incomingCount)}
           </Text>
         </View>
       ))}
@@ -67,8 +73,17 @@ interface ImportConfirmSheetProps {
 }
 
 export function ImportConfirmSheet({ summary, close }: ImportConfirmSheetProps) {
-  const { exportedAt, recordCounts, missingImageCount } = summary;
-  const currentCounts = countRecords(useNotebook((state) => state));
+  const { exportedAt, recordCounts, imageCount, missingImageCount } = summary;
+  const notebook = useNotebook((state) => state);
+  const currentCounts = countRecords(notebook);
+  const rows: CountRow[] = [
+    ...RECORD_KINDS.map((kind) => ({
+      label: KIND_LABELS[kind],
+      currentCount: currentCounts[kind],
+      incomingCount: recordCounts[kind],
+    })),
+    { label: 'Pictures', currentCount: countStoredImages(notebook), incomingCount: imageCount },
+  ];
   const isReplacing = sumRecordCounts(currentCounts) > 0;
   const backupName = exportedAt
     ? `The backup from ${formatDate(toLocalDate(exportedAt))}`
@@ -81,29 +96,30 @@ export function ImportConfirmSheet({ summary, close }: ImportConfirmSheetProps) 
           ? `${backupName} replaces everything that is here now. This can’t be undone.`
           : `${backupName} is ready to import.`
       }
+      footer={
+        <View className="flex-row gap-3">
+          <Button
+            label="Cancel"
+            variant="secondary"
+            className="flex-1"
+            onPress={() => close(false)}
+          />
+          <Button
+            label={isReplacing ? 'Replace' : 'Import'}
+            variant={isReplacing ? 'danger' : 'primary'}
+            className="flex-1"
+            onPress={() => close(true)}
+          />
+        </View>
+      }
     >
-      <CountTable current={currentCounts} incoming={recordCounts} />
       {missingImageCount > 0 && (
         <Notice
           tone="accent"
           message={`${formatCount(missingImageCount, 'picture was', 'pictures were')} already missing when this backup was made.`}
         />
       )}
-      {/* Side by side, so that Cancel stays in view under the table on a small phone. */}
-      <View className="mt-1 flex-row gap-3">
-        <Button
-          label="Cancel"
-          variant="secondary"
-          className="flex-1"
-          onPress={() => close(false)}
-        />
-        <Button
-          label={isReplacing ? 'Replace' : 'Import'}
-          variant={isReplacing ? 'danger' : 'primary'}
-          className="flex-1"
-          onPress={() => close(true)}
-        />
-      </View>
+      <CountTable rows={rows} />
     </SheetBody>
   );
 }

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
@@ -6,17 +7,27 @@ import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 
+const COMMIT_MESSAGE = 'Finishing up. Keep Movie Notes open: it’s too late to cancel now.';
+
 export type ProgressSheetText = Pick<SheetBodyProps, 'icon' | 'title' | 'message'>;
 
+export interface Progress {
+  percentage: number;
+  isCommitting: boolean;
+}
+
 interface ProgressSheetProps extends ProgressSheetText {
-  percentageStore: StoreApi<number>;
+  progressStore: StoreApi<Progress>;
   onCancel: () => void;
 }
 
-export function ProgressSheet({ percentageStore, onCancel, ...text }: ProgressSheetProps) {
-  const percentage = useStore(percentageStore);
+export function ProgressSheet({ progressStore, onCancel, ...text }: ProgressSheetProps) {
+  const percentage = useStore(progressStore, (progress) => progress.percentage);
+  const isCommitting = useStore(progressStore, (progress) => progress.isCommitting);
+  // A locked screen suspends the app. Releasing the lock rejects when it was never granted.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <SheetBody {...text}>
+    <SheetBody {...text} message={isCommitting ? COMMIT_MESSAGE : text.message}>
       <View
         accessible
         role="progressbar"
@@ -29,7 +40,7 @@ export function ProgressSheet({ percentageStore, onCancel, ...text }: ProgressSh
         <Text variant="figure" color="accent">{`${percentage}%`}</Text>
         <ProgressBar percentage={percentage} className="h-2" />
       </View>
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      <Button label="Cancel" variant="secondary" disabled={isCommitting} onPress={onCancel} />
     </SheetBody>
   );
 }

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { NotebookRecords } from '@/domain/notebook';
 import { createBackupDocument, createPickedFile } from '@test/backup/backup-files';
 import { createFilmFixture, createMaterialFixture } from '@test/support/record-fixtures';
-import { advanceTime, enterText, press, renderApp } from '@test/support/render-app';
+import { advanceTime, enterText, openTab, press, renderApp } from '@test/support/render-app';
 import { TestDevice } from '@test/support/test-device';
 
 const oldFilm = createFilmFixture({ title: 'Old film' });
@@ -70,14 +70,14 @@ describe('Export', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the last export time after sharing', async () => {
+  it('says when a file was prepared, rather than claiming that a copy exists', async () => {
     await openSettings();
     await press('Export all data');
     await press('Share backup');
 
     await press('Close');
 
-    expect(screen.getByText('Last export just now')).toBeOnTheScreen();
+    expect(screen.getByText('Last prepared just now')).toBeOnTheScreen();
   });
 
   it('does not count a file that was never shared as an export', async () => {
@@ -98,6 +98,25 @@ describe('Export', () => {
     expect(
       await screen.findByText(/^1 picture is no longer on this phone: “Pier”/),
     ).toBeOnTheScreen();
+  });
+
+  it('leaves a missing image out of the picture count', async () => {
+    const device = new TestDevice();
+    await device.seedRecords({ materials: [material] });
+    device.fileStorage.files.clear();
+
+    await openSettings({}, device);
+
+    expect(screen.getByLabelText('0 pictures')).toBeOnTheScreen();
+  });
+
+  it('offers no scrim dismissal while it runs', async () => {
+    pauseFileReads(await openSettings({ materials: [material] }));
+
+    await press('Export all data');
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).not.toBeOnTheScreen();
   });
 
   it('shows progress while it runs', async () => {
@@ -129,7 +148,7 @@ describe('Export', () => {
     const device = await openSettings({ films: [oldFilm] });
     device.fileStorage.freeSpace = 0;
     await press('Export all data');
-    expect(screen.getByText(/^There isn’t enough free space/)).toBeOnTheScreen();
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
     device.fileStorage.freeSpace = 1_000_000;
 
     await press('Try again');
@@ -175,6 +194,40 @@ describe('Import', () => {
     await pickBackup();
 
     expect(screen.getByLabelText('Films: 1 now, 2 in the backup')).toBeOnTheScreen();
+  });
+
+  it('confirms with the picture counts', async () => {
+    const device = await openSettings({ materials: [material] });
+    device.nextFileUri = createPickedFile(device, createBackupDocument());
+
+    await press('Import a backup');
+
+    expect(screen.getByLabelText('Pictures: 1 now, 0 in the backup')).toBeOnTheScreen();
+  });
+
+  it('disables Cancel once it commits', async () => {
+    const device = await pickBackup();
+    device.fileStorage.clearImageCaches = () => new Promise(() => undefined);
+
+    await press('Replace');
+
+    expect(await screen.findByText(/too late to cancel/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
+
+  it('resets the filters of the tabs', async () => {
+    const device = await renderApp({ films: [createFilmFixture({ status: 'rewatch' })] });
+    device.nextFileUri = createPickedFile(device, createBackupDocument({ films: incomingFilms }));
+    await press('Rewatch: 1 film');
+    await openTab('Home');
+    await press('Settings');
+
+    await press('Import a backup');
+    await press('Replace');
+    await press('Back');
+    await openTab('Collection');
+
+    expect(await screen.findByRole('button', { name: /^Heat/ })).toBeOnTheScreen();
   });
 
   it('replaces the notebook once confirmed', async () => {
@@ -240,6 +293,28 @@ describe('Clear all', () => {
     await press('Export first');
 
     expect(screen.getByRole('button', { name: 'Share backup' })).toBeOnTheScreen();
+  });
+
+  it('continues after a shared export, asking the user to check that it arrived', async () => {
+    await openSettings({ films: [oldFilm] });
+    await press('Clear all data');
+    await press('Export first');
+    await press('Share backup');
+
+    await press('Close');
+
+    expect(screen.getByLabelText('Type DELETE to confirm')).toBeOnTheScreen();
+    expect(screen.getByText(/^Check that your backup arrived/)).toBeOnTheScreen();
+  });
+
+  it('stops after an export that was not shared', async () => {
+    await openSettings({ films: [oldFilm] });
+    await press('Clear all data');
+    await press('Export first');
+
+    await press('Close');
+
+    expect(screen.queryByLabelText('Type DELETE to confirm')).not.toBeOnTheScreen();
   });
 
   it.each(['', 'delete', 'DELET'])('stays disabled for “%s”', async (text) => {

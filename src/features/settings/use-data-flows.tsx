@@ -5,15 +5,18 @@ import { useOverlay } from '@/components/overlay/use-overlay';
 import { type ClearAllChoice, ExportFirstSheet, TypedConfirmationSheet } from './clear-all-sheets';
 import { useExportFlow } from './use-export-flow';
 import { useImportFlow } from './use-import-flow';
+import { useTabReset } from './use-tab-reset';
 
 /** Starts the flows of Settings, one at a time, so that a double tap cannot start two. */
 export function useDataFlows() {
   const { openSheet, showToast } = useOverlay();
   const runExportFlow = useExportFlow();
   const runImportFlow = useImportFlow();
+  const resetTabs = useTabReset();
   const isRunningRef = useRef(false);
 
-  function reportCleared(isFullyErased: boolean) {
+  function handleCleared(isFullyErased: boolean) {
+    resetTabs();
     const message = isFullyErased
       ? 'All data cleared.'
       : 'Your notebook is empty, but some traces couldn’t be erased. Clear all data again.';
@@ -22,15 +25,15 @@ export function useDataFlows() {
 
   async function runClearAllFlow(): Promise<void> {
     const choice = await openSheet<ClearAllChoice>((close) => <ExportFirstSheet close={close} />);
-    if (choice === 'export') await runExportFlow();
-    if (choice === 'continue') {
+    const shouldContinue = choice === 'export' ? await runExportFlow() : choice === 'continue';
+    if (shouldContinue) {
       await openSheet((close) => (
-        <TypedConfirmationSheet onCleared={reportCleared} close={() => close()} />
+        <TypedConfirmationSheet onCleared={handleCleared} close={() => close()} />
       ));
     }
   }
 
-  function startFlow(runFlow: () => Promise<void>) {
+  function startFlow(runFlow: () => Promise<unknown>) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     void runFlow().finally(() => {

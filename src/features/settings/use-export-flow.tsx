@@ -1,3 +1,4 @@
+import type { BackupFile } from '@/backup/write-backup';
 import { useOverlay } from '@/components/overlay/use-overlay';
 import { useActions } from '@/stores/notebook-context';
 
@@ -16,11 +17,27 @@ export function useExportFlow() {
   const { openSheet, showToast } = useOverlay();
   const runWithProgress = useProgressSheet();
 
-  return async function runExportFlow(): Promise<void> {
+  async function offerFile(file: BackupFile): Promise<boolean> {
+    let isSent = false;
+    await openSheet((close) => (
+      <ExportReadySheet
+        file={file}
+        onSent={() => {
+          isSent = true;
+        }}
+        close={() => close()}
+      />
+    ));
+    return isSent;
+  }
+
+  /** Resolves to whether the file went to the share sheet or a directory. */
+  return async function runExportFlow(): Promise<boolean> {
     const result = await runWithProgress(PROGRESS_TEXT, exportBackup);
-    if (result.status === 'cancelled') return showToast({ message: 'Export cancelled.' });
-    if (result.status === 'success') {
-      return openSheet((close) => <ExportReadySheet file={result.value} close={() => close()} />);
+    if (result.status === 'success') return offerFile(result.value);
+    if (result.status === 'cancelled') {
+      showToast({ message: 'Export cancelled.' });
+      return false;
     }
     const shouldRetry = await openSheet<boolean>((close) => (
       <FailureSheet
@@ -30,6 +47,6 @@ export function useExportFlow() {
         close={close}
       />
     ));
-    if (shouldRetry) await runExportFlow();
+    return shouldRetry ? runExportFlow() : false;
   };
 }

@@ -2,13 +2,14 @@ import { sumRecordCounts } from '@/backup/backup-format';
 import type { BackupResult } from '@/backup/backup-operation';
 import type { BackupSummary } from '@/backup/read-backup';
 import { useOverlay } from '@/components/overlay/use-overlay';
-import { formatCount } from '@/domain/text';
 import { ignoreFailure } from '@/lib/ignore-failure';
 import { useActions, useServices } from '@/stores/notebook-context';
 
+import { formatEntryCount } from './backup-text';
 import { FailureSheet } from './failure-sheet';
 import { ImportConfirmSheet } from './import-confirm-sheet';
 import { useProgressSheet } from './use-progress-sheet';
+import { useTabReset } from './use-tab-reset';
 
 const VALIDATION_TEXT = {
   icon: 'import',
@@ -27,6 +28,7 @@ export function useImportFlow() {
   const { validateBackup, importBackup } = useActions();
   const { openSheet, showToast } = useOverlay();
   const runWithProgress = useProgressSheet();
+  const resetTabs = useTabReset();
 
   async function pickFile(): Promise<string | null> {
     try {
@@ -57,8 +59,9 @@ export function useImportFlow() {
 
     if (result.status === 'cancelled') return showToast({ message: 'Nothing was imported.' });
     if (result.status === 'success') {
+      resetTabs();
       const recordCount = sumRecordCounts(result.value.recordCounts);
-      return showToast({ message: `Imported ${formatCount(recordCount, 'record')}.` });
+      return showToast({ message: `Imported ${formatEntryCount(recordCount)}.` });
     }
     const shouldRetry = await openSheet<boolean>((close) => (
       <FailureSheet

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { NewerSchemaError } from '@/database/run-migrations';
 import type { AppServices } from '@/services/app-services';
 import { NotebookContext } from '@/stores/notebook-context';
-import { type Notebook, openNotebook } from '@/stores/open-notebook';
+import { type Notebook, openNotebookOnce } from '@/stores/open-notebook';
 
 import { FailureScreen, LoadingScreen } from './startup-screens';
 
@@ -26,7 +26,7 @@ export function NotebookLoader({ services, areFontsReady, children }: NotebookLo
 
   useEffect(() => {
     if (!isLoading) return;
-    openNotebook(services).then(
+    openNotebookOnce(services).then(
       (notebook) => setState({ status: 'ready', notebook }),
       (error: unknown) => setState({ status: 'failed', error }),
     );
