@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { appendTags, hasTagSeparator, parseTagInput } from '@/domain/tags';
 import { includesName } from '@/domain/text';
 import { useSearch } from '@/hooks/use-search';
@@ -10,7 +11,7 @@ import { Chip } from './ui/chip';
 import { Field } from './ui/field';
 import { Icon } from './ui/icon';
 import { Text } from './ui/text';
-import { TextInput } from './ui/text-input';
+import { TextInput, type TextInputHandle } from './ui/text-input';
 import { Touchable } from './ui/touchable';
 
 const SUGGESTION_MAX_COUNT = 10;
@@ -18,6 +19,8 @@ const SUGGESTION_MAX_COUNT = 10;
 interface TagsFieldProps {
   tags: string[];
   suggestions: string[];
+  /** Focuses the input once the enclosing sheet has opened. */
+  autoFocus?: boolean;
   /**
    * Receives a valid list on every edit, and must update `tags` synchronously. The list includes
    * the tag that is still being typed, because tapping Save does not blur the input on a phone.
@@ -88,7 +91,7 @@ function RemovableTag({ tag, onRemove }: { tag: string; onRemove: () => void }) 
 }
 
 /** Edits a list of tags: a comma or the return key adds one, and tapping one removes it. */
-export function TagsField({ suggestions, ...props }: TagsFieldProps) {
+export function TagsField({ suggestions, autoFocus, ...props }: TagsFieldProps) {
   const { draft, confirmedTags, confirmTags, changeText, removeTag } = useTagDraft(props);
   const [isFocused, setIsFocused] = useState(false);
   const visibleSuggestions = useSearch(
@@ -99,6 +102,14 @@ export function TagsField({ suggestions, ...props }: TagsFieldProps) {
     .slice(0, SUGGESTION_MAX_COUNT + confirmedTags.length)
     .filter((tag) => !includesName(confirmedTags, tag))
     .slice(0, SUGGESTION_MAX_COUNT);
+
+  // A sheet dismisses the keyboard as it opens, which would undo the input's own `autoFocus`.
+  const inputRef = useRef<TextInputHandle>(null);
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View className="gap-1">
@@ -114,6 +125,7 @@ export function TagsField({ suggestions, ...props }: TagsFieldProps) {
             <RemovableTag key={tag} tag={tag} onRemove={() => removeTag(tag)} />
           ))}
           <TextInput
+            ref={inputRef}
             aria-label="Tags"
             placeholder="Add a tag"
             value={draft.text}
