@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/covered-screens.css';
 import './browser/multiline-input.css';
 
 import { registerRootComponent } from 'expo';

@@ -1,6 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
+
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes. Pass the filter and sort state. */
   scrollResetKey?: unknown;
@@ -18,6 +21,7 @@ export function List<Item extends { id: string }>({ scrollResetKey, ...props }: 
     <FlashList
       ref={listRef}
       keyExtractor={getItemId}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // Anchoring would keep a record that was just added at the top out of view.
