@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import {
   TAB_BAR_HEIGHT,
   TRANSITION_DURATION_MS,
 } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import type { Toast } from './overlay-store';
 import { Icon } from '../ui/icon';
@@ -24,14 +25,14 @@ export function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void 
   const { message, action, isError } = toast;
   const insets = useSafeAreaInsets();
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(
       onHide,
       action || isError ? EXTENDED_DURATION_MS : NOTICE_DURATION_MS,
     );
     return () => clearTimeout(timeout);
-  }, [message, action, isError, onHide]);
+  }, [action, isError, onHide]);
 
   return (
     <KeyboardStickyView

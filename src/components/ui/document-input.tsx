@@ -3,6 +3,7 @@ import { TextInput as NativeTextInput } from 'react-native';
 
 import { TEXT_STYLES } from '@/constants/tokens';
 import type { EditorState, TextRange } from '@/domain/markdown-format';
+import { useTextAttributesKey } from '@/hooks/use-text-attributes-key';
 
 import { useColors, useThemeScheme } from './theme-scope';
 
@@ -18,29 +19,33 @@ interface DocumentInputProps {
   /** The accessibility label. */
   label: string;
   placeholder: string;
-  /** Read on mount only. */
-  initialText: string;
+  /** Returns the current text. It is called each time the native input mounts. */
+  getText: () => string;
   onChangeText: (text: string) => void;
 }
 
+/** An uncontrolled input for long prose, which grows with its text. Typing renders nothing here. */
+export function DocumentInput(props: DocumentInputProps) {
+  const attributesKey = useTextAttributesKey(useColors().text);
+  return <MountedDocumentInput key={attributesKey} {...props} />;
+}
+
 /**
- * An uncontrolled input for long prose, which grows with its text. Typing renders nothing here.
- *
  * React Native sends `setTextAndSelection` to the native view only when its `value` or `selection`
  * prop disagrees with it, so `write` passes both for one commit. `defaultValue` follows, because
  * the native view would otherwise revert to the initial text when `value` is withdrawn.
  */
-export function DocumentInput({
+function MountedDocumentInput({
   ref,
   label,
   placeholder,
-  initialText,
+  getText,
   onChangeText,
 }: DocumentInputProps) {
   const colors = useColors();
   const inputRef = useRef<NativeTextInput>(null);
-  const selectionRef = useRef<TextRange>({ start: initialText.length, end: initialText.length });
-  const [defaultText, setDefaultText] = useState(initialText);
+  const [defaultText, setDefaultText] = useState(getText);
+  const selectionRef = useRef<TextRange>({ start: defaultText.length, end: defaultText.length });
   const [pendingWrite, setPendingWrite] = useState<EditorState | null>(null);
 
   // The native input's own layout effect has applied `pendingWrite` by the time this one runs.

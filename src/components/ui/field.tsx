@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row gap-1">
+    <View accessible role="alert" className="flex-row gap-1">
       <View className="pt-px">
         <Icon name="alert" size={16} color="danger" />
       </View>

@@ -20,6 +20,7 @@ interface SliderProps {
 
 export function Slider({ label, value, valueLabel, max, step, onChange, onDragEnd }: SliderProps) {
   const colors = useColors();
+  const roundedValue = Math.round(value ?? 0);
 
   function handleChange(position: number) {
     // Native sliders report floats, such as 7.4999 for 7.5.
@@ -32,9 +33,11 @@ export function Slider({ label, value, valueLabel, max, step, onChange, onDragEn
   return (
     <NativeSlider
       accessibilityLabel={label}
+      // The native slider is not a `View`, so nothing converts `aria-value*` for it.
+      accessibilityValue={{ min: 0, max, now: roundedValue, text: valueLabel }}
       aria-valuemin={0}
       aria-valuemax={max}
-      aria-valuenow={Math.round(value ?? 0)}
+      aria-valuenow={roundedValue}
       aria-valuetext={valueLabel}
       tapToSeek
       minimumValue={0}

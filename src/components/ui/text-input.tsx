@@ -2,6 +2,7 @@ import { type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
 
 import { type ColorToken, TEXT_STYLES, type TextVariant } from '@/constants/tokens';
+import { useTextAttributesKey } from '@/hooks/use-text-attributes-key';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { useColors, useThemeScheme } from './theme-scope';
@@ -22,7 +23,8 @@ export interface TextInputProps extends Omit<NativeProps, 'value' | 'defaultValu
 /**
  * A text input with a controlled interface over an uncontrolled native input, because writing
  * `value` back on each keystroke breaks CJK composition on iOS. Only a `value` that the user did
- * not type reaches the native input: an empty one clears it, and any other remounts it.
+ * not type reaches the native input: an empty one clears it, and any other remounts it. A change of
+ * text attributes remounts it too; see `useTextAttributesKey`.
  */
 export function TextInput({
   ref,
@@ -31,6 +33,9 @@ export function TextInput({
   variant = 'input',
   color = 'text',
   placeholderColor = 'textMuted',
+  autoFocus = false,
+  onFocus,
+  onBlur,
   className,
   style,
   ...props
@@ -38,13 +43,20 @@ export function TextInput({
   const colors = useColors();
   const inputRef = useRef<NativeTextInput>(null);
   const [nativeText, setNativeText] = useState(value);
-  const [mount, setMount] = useState({ key: 0, initialText: value });
+  const attributesKey = useTextAttributesKey(colors[color]);
+  const [mount, setMount] = useState({ key: 0, initialText: value, attributesKey, autoFocus });
   const [clearCount, setClearCount] = useState(0);
+  const [isFocused, setIsFocused] = useState(false);
 
+  // An unmounted input sends no blur event, so its replacement takes over the focus.
+  const remountInput = () =>
+    setMount({ key: mount.key + 1, initialText: value, attributesKey, autoFocus: isFocused });
+
+  if (attributesKey !== mount.attributesKey) remountInput();
   if (value !== nativeText) {
     setNativeText(value);
     if (value === '') setClearCount(clearCount + 1);
-    else setMount({ key: mount.key + 1, initialText: value });
+    else remountInput();
   }
 
   useLayoutEffect(() => {
@@ -63,6 +75,15 @@ export function TextInput({
       onChangeText={(text) => {
         setNativeText(text);
         onChangeText(text);
+      }}
+      autoFocus={mount.autoFocus}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
       }}
       keyboardAppearance={useThemeScheme()}
       maxFontSizeMultiplier={2}

@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import type { FilmLookupController } from './use-film-lookup';
 import type { SearchState } from './use-lookup-search';
@@ -77,17 +78,20 @@ function ResultSkeleton() {
 
 /** The search's state, shown inside the form so that the form stays editable meanwhile. */
 export function LookupResults({ lookup }: LookupProps) {
+  return lookup.searchState.status === 'idle' ? null : <SearchCard lookup={lookup} />;
+}
+
+function SearchCard({ lookup }: LookupProps) {
   const { searchState, disabledHint, applyResult, dismissSearch, startSearch } = lookup;
-  if (searchState.status === 'idle') return null;
   const { heading, message } = describeSearch(searchState);
   const hasFailed = searchState.status === 'failed' || searchState.status === 'timedOut';
+  useAnnouncement(message ? `${heading}. ${message}` : heading);
 
   return (
     <Card className="pb-2 pt-1">
       <View className="-mr-3 flex-row items-center">
         <Text
           role="status"
-          aria-live="polite"
           variant="overline"
           color={hasFailed ? 'danger' : 'accent'}
           className="flex-1"

@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +6,8 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { formatNumber } from '@/domain/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLeaveWhenDeleted } from '@/hooks/use-leave-when-deleted';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { useDeleteMaterial } from './use-delete-material';
@@ -20,16 +20,10 @@ export function MaterialViewerScreen({ navigation, route }: StackScreenProps<'Ma
   const { materials, index, selectIndex } = useViewerSequence(route.params);
   const deleteMaterial = useDeleteMaterial();
   const material = materials[index];
-  const isEmpty = materials.length === 0;
+  const positionLabel = `${formatNumber(index + 1)} of ${formatNumber(materials.length)}`;
 
-  // Since iOS 26 the back swipe starts anywhere on the screen, where it would capture paging.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isEmpty) navigation.goBack();
-    }, [isEmpty, navigation]),
-  );
+  useAnnouncement(material && positionLabel);
+  useLeaveWhenDeleted(materials.length === 0);
 
   return (
     <ThemeScope scheme="dark">
@@ -44,14 +38,13 @@ export function MaterialViewerScreen({ navigation, route }: StackScreenProps<'Ma
                 onPress={() => navigation.goBack()}
               />
               <Text
-                aria-live="polite"
                 variant="subheading"
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
                 className="flex-1 text-center"
               >
-                {formatNumber(index + 1)} of {formatNumber(materials.length)}
+                {positionLabel}
               </Text>
               <IconButton
                 icon="edit"

@@ -8,7 +8,7 @@ import { useOverlay } from '@/components/overlay/use-overlay';
 
 import type { ReviewDraft } from './review-draft';
 
-const FAILED_SAVE_QUESTION: ConfirmOptions = {
+const FAILED_SAVE_CONFIRM_OPTIONS: ConfirmOptions = {
   icon: 'alert',
   title: 'Leave without saving?',
   message:
@@ -18,7 +18,7 @@ const FAILED_SAVE_QUESTION: ConfirmOptions = {
   isDestructive: true,
 };
 
-const INVALID_TITLE_QUESTION: ConfirmOptions = {
+const INVALID_TITLE_CONFIRM_OPTIONS: ConfirmOptions = {
   title: 'Leave without the new title?',
   message: 'It’s too long to save. The rest of your review is safe.',
   confirmLabel: 'Discard title',
@@ -48,8 +48,10 @@ export function useSaveOnExit(draft: ReviewDraft) {
   }, [draft]);
 
   async function saveOrConfirmLoss(): Promise<boolean> {
-    if (!(await draft.flush())) return confirm(FAILED_SAVE_QUESTION);
-    return draft.store.getState().titleError === undefined || confirm(INVALID_TITLE_QUESTION);
+    if (!(await draft.flush())) return confirm(FAILED_SAVE_CONFIRM_OPTIONS);
+    return (
+      draft.store.getState().titleError === undefined || confirm(INVALID_TITLE_CONFIRM_OPTIONS)
+    );
   }
 
   async function leaveOnceSaved(leave: () => void) {

@@ -10,30 +10,43 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { REVIEW_STATUS_LABELS, REVIEW_STATUSES } from '@/domain/review';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import type { ReviewDraft, ReviewDraftState } from './review-draft';
 import { useWriterMenu } from './use-writer-menu';
 
-function getSaveLabel({ saveStatus, titleError, reviewId }: ReviewDraftState) {
-  if (saveStatus === 'failed') return 'Not saved';
-  if (saveStatus === 'saving') return 'Saving…';
-  if (titleError) return 'Title not saved';
-  return reviewId === null ? null : 'Saved';
+const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Your text is still here.';
+const INDICATOR_LABELS = {
+  failed: 'Not saved',
+  saving: 'Saving…',
+  invalidTitle: 'Title not saved',
+  saved: 'Saved',
+  blank: '',
+};
+
+function getIndicatorStatus({
+  saveStatus,
+  titleError,
+  reviewId,
+}: ReviewDraftState): keyof typeof INDICATOR_LABELS {
+  if (saveStatus === 'failed' || saveStatus === 'saving') return saveStatus;
+  if (titleError) return 'invalidTitle';
+  return reviewId === null ? 'blank' : 'saved';
 }
 
 function SaveIndicator({ draft }: { draft: ReviewDraft }) {
-  const label = useStore(draft.store, getSaveLabel);
-  const isProblem = label === 'Not saved' || label === 'Title not saved';
+  const status = useStore(draft.store, getIndicatorStatus);
+  const isProblem = status === 'failed' || status === 'invalidTitle';
   return (
     <View className="flex-1 flex-row items-center gap-1 pr-1">
-      {label === 'Saved' && <Icon name="check" size={15} color="textMuted" />}
+      {status === 'saved' && <Icon name="check" size={15} color="textMuted" />}
       <Text
         variant="caption"
         color={isProblem ? 'danger' : 'textMuted'}
         maxFontSizeMultiplier={1.3}
         className="shrink"
       >
-        {label}
+        {INDICATOR_LABELS[status]}
       </Text>
     </View>
   );
@@ -41,12 +54,13 @@ function SaveIndicator({ draft }: { draft: ReviewDraft }) {
 
 function SaveFailureBanner({ draft }: { draft: ReviewDraft }) {
   const hasFailed = useStore(draft.store, (state) => state.saveStatus === 'failed');
+  useAnnouncement(hasFailed ? SAVE_FAILURE_MESSAGE : undefined);
   if (!hasFailed) return null;
   return (
     <View className="mx-4 mb-1 mt-1 flex-row items-center gap-2 rounded-control bg-dangerTint pl-3">
       <Icon name="alert" size={18} color="danger" />
-      <Text role="alert" aria-live="polite" variant="caption" className="flex-1 py-2">
-        Couldn’t save. Your text is still here.
+      <Text role="alert" variant="caption" className="flex-1 py-2">
+        {SAVE_FAILURE_MESSAGE}
       </Text>
       <TextButton
         label="Retry"

@@ -59,14 +59,12 @@ function TitleInput({ draft, bodyEditor }: WriterPageProps) {
       <TextInput
         multiline
         aria-label="Title"
-        aria-invalid={titleError !== undefined}
         placeholder="Title"
         variant="title"
         autoFocus={draft.isNew}
         scrollEnabled={false}
         maxFontSizeMultiplier={1.4}
         returnKeyType="next"
-        blurOnSubmit
         submitBehavior="submit"
         className="min-h-11 p-0"
         value={title}
@@ -114,7 +112,7 @@ export const WriterPage = memo(function WriterPage({ draft, bodyEditor }: Writer
           ref={inputRef}
           label="Review"
           placeholder="Start writing…"
-          initialText={draft.store.getInitialState().body}
+          getText={() => draft.store.getState().body}
           onChangeText={handleChangeText}
         />
         <OutlineOffer draft={draft} bodyEditor={bodyEditor} />
