@@ -1,4 +1,10 @@
-import { calculateFrame, clampOffset, getOffsetBounds, scaleOffset } from './frame-geometry';
+import {
+  calculateDecodeScale,
+  calculateFrame,
+  clampOffset,
+  getOffsetBounds,
+  scaleOffset,
+} from './frame-geometry';
 
 const PAGE = { width: 400, height: 600 };
 
@@ -37,5 +43,18 @@ describe('offsets', () => {
     const offset = scaleOffset(axis, 0, focus, 3);
 
     expect(axis.center + offset + distanceFromCenter * 3).toBe(focus);
+  });
+});
+
+describe('calculateDecodeScale', () => {
+  it.each([
+    { width: 512, height: 288 },
+    { width: 128, height: 512 },
+  ])('limits the longer side of %j to 4,096 pixels', (frame) => {
+    expect(calculateDecodeScale(frame, 2)).toBe(4);
+  });
+
+  it('never decodes below the size of the frame', () => {
+    expect(calculateDecodeScale({ width: 2000, height: 1000 }, 3)).toBe(1);
   });
 });

@@ -22,6 +22,8 @@ export const STRIP_EDGE_HEIGHT = 24;
 const MAX_IMAGE_HEIGHT_FRACTION = 0.56;
 /** Landscape images all end at this fraction of the page, so their titles align while paging. */
 const IMAGE_BASELINE_FRACTION = 0.44;
+/** A square bitmap of this side takes 64 MB. Android refuses to draw one over 100 MB. */
+const MAX_BITMAP_SIDE_PIXELS = 4096;
 
 /** Fits an image of `aspectRatio` (width ÷ height) into `page`, leaving room for the details. */
 export function calculateFrame(page: Size, aspectRatio: number): Frame {
@@ -29,6 +31,12 @@ export function calculateFrame(page: Size, aspectRatio: number): Frame {
   const height = width / aspectRatio;
   const top = Math.max(STRIP_EDGE_HEIGHT, page.height * IMAGE_BASELINE_FRACTION - height);
   return { left: (page.width - width) / 2, top, width, height };
+}
+
+/** Returns how many times larger than `frame` a zoomed image may be decoded. */
+export function calculateDecodeScale(frame: Size, pixelRatio: number): number {
+  const longerSidePixels = Math.max(frame.width, frame.height) * pixelRatio;
+  return Math.max(1, MAX_BITMAP_SIDE_PIXELS / longerSidePixels);
 }
 
 export function getFrameAxes(frame: Frame, page: Size): { x: Axis; y: Axis } {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -7,7 +7,12 @@ import { StoredPicture } from '@/components/stored-picture';
 import { Perforations } from '@/components/ui/perforations';
 import type { Material } from '@/domain/material';
 
-import { calculateFrame, type Size, STRIP_EDGE_HEIGHT } from './frame-geometry';
+import {
+  calculateDecodeScale,
+  calculateFrame,
+  type Size,
+  STRIP_EDGE_HEIGHT,
+} from './frame-geometry';
 import { MaterialDetails } from './material-details';
 import { useZoom } from './use-zoom';
 import { MissingPicture } from '../missing-picture';
@@ -41,6 +46,13 @@ export function MaterialPage({
     isZoomed,
     onZoomChange,
   });
+  // An image is decoded at its layout size, so a zoomed one is laid out larger and scaled back.
+  const decodeScale = isZoomed ? calculateDecodeScale(frame, PixelRatio.get()) : 1;
+  const pictureStyle = {
+    width: frame.width * decodeScale,
+    height: frame.height * decodeScale,
+    transform: [{ scale: 1 / decodeScale }],
+  };
   // An image role hides its children, so a missing file's message goes without one.
   const imageAccessibilityProps = {
     accessible: true,
@@ -65,13 +77,15 @@ export function MaterialPage({
         <Animated.View
           style={[{ position: 'absolute', pointerEvents: 'none', ...frame }, imageStyle]}
         >
-          <View className="flex-1" {...(isLoaded && imageAccessibilityProps)}>
+          <View
+            className="flex-1 items-center justify-center"
+            {...(isLoaded && imageAccessibilityProps)}
+          >
             <StoredPicture
               fileName={material.imageUri}
               contentFit="contain"
-              // Only a zoomed image is decoded at full resolution, which bounds memory while paging.
-              allowDownscaling={!isZoomed}
-              className="flex-1 bg-surface"
+              className="bg-surface"
+              style={pictureStyle}
               fallback={<MissingPicture hint="Edit the material to choose another one." />}
               onLoad={({ source: { width, height } }) => {
                 if (width > 0 && height > 0) setAspectRatio(width / height);
