@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { SETTINGS_KEYS } from '@/stores/settings';
 import { createFilmFixture } from '@test/support/record-fixtures';
@@ -160,6 +161,14 @@ describe('lookup', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('announces the number of matches', async () => {
+    await startFilm('Heat');
+
+    await press('Look up');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('4 matches');
+  });
+
   it('times out after 8 s', async () => {
     const device = await startFilm('Heat');
     device.filmLookup.mode = 'slow';
@@ -221,5 +230,75 @@ describe('lookup', () => {
     await press('Save');
 
     expect(await readFilms(device)).toMatchObject([{ year: 1995, posterUri: null }]);
+  });
+});
+
+describe('a second lookup result', () => {
+  async function pickResult(name: RegExp) {
+    await press('Look up');
+    await press(name);
+  }
+
+  it('replaces the fields that the first one filled', async () => {
+    const device = await startFilm('Heat');
+    await pickResult(/^Body Heat, 1981/);
+
+    await pickResult(/^Heat, 1995/);
+    await press('Save');
+
+    expect(await readFilms(device)).toMatchObject([
+      { year: 1995, director: 'Michael Mann', genre: 'Crime', externalId: 'tt0113277' },
+    ]);
+  });
+
+  it('keeps a filled field that the user has edited', async () => {
+    const device = await startFilm('Heat');
+    await pickResult(/^Body Heat, 1981/);
+    await enterText('Genre', 'Heist');
+
+    await pickResult(/^Heat, 1995/);
+    await press('Save');
+
+    expect(await readFilms(device)).toMatchObject([{ year: 1995, genre: 'Heist' }]);
+  });
+
+  it.each([0, 2_000])('replaces a poster whose download takes %i ms', async (durationMs) => {
+    const device = await startFilm('Heat');
+    jest
+      .spyOn(device.filmLookup, 'posterBytes')
+      .mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(resolve, durationMs, new Uint8Array([1]))),
+      )
+      .mockResolvedValueOnce(new Uint8Array([2]));
+    await pickResult(/^Body Heat, 1981/);
+
+    await pickResult(/^Heat, 1995/);
+    await advanceTime(durationMs);
+    await press('Save');
+
+    const [film] = await readFilms(device);
+    const posterUri = device.fileStorage.getUri('images', film!.posterUri!);
+    expect([...device.fileStorage.readFile(posterUri)]).toEqual([2]);
+  });
+
+  it('removes the first poster when it has none', async () => {
+    const device = await startFilm('Heat');
+    await pickResult(/^Body Heat, 1981/);
+
+    await pickResult(/^The Big Heat, 1953/);
+    await press('Save');
+
+    expect(await readFilms(device)).toMatchObject([{ year: 1953, posterUri: null }]);
+  });
+
+  it('keeps a poster that the user has chosen', async () => {
+    const device = await startFilm('Heat');
+    const downloadPoster = jest.spyOn(device.filmLookup, 'posterBytes');
+    device.nextImage = device.createPickedImage();
+    await press('Add poster');
+
+    await pickResult(/^Heat, 1995/);
+
+    expect(downloadPoster).not.toHaveBeenCalled();
   });
 });

@@ -1,28 +1,24 @@
-import { type Dispatch, type SetStateAction, useState } from 'react';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useOverlay } from '@/components/overlay/use-overlay';
 import type { FilmLookupResult } from '@/services/film-lookup';
-import type { ImageDraft } from '@/stores/image-files';
-import { useActions, useServices } from '@/stores/notebook-context';
 
 import type { FilmForm } from './use-film-editor';
+import { type PosterDraft, useLookupPoster } from './use-lookup-poster';
 import { useLookupSearch } from './use-lookup-search';
 
 const LOOKUP_FIELDS = ['title', 'year', 'director', 'genre', 'plot', 'externalId'] as const;
 
-interface PosterDraft {
-  draft: ImageDraft | null;
-  setDraft: Dispatch<SetStateAction<ImageDraft | null>>;
-}
+type LookupField = (typeof LOOKUP_FIELDS)[number];
 
-/** Connects the title search to the editor. It only ever fills what is empty at that moment. */
+/**
+ * Connects the title search to the editor. A result fills empty fields and replaces what an earlier
+ * result filled. It never overwrites a value that the user typed or edited.
+ */
 export function useFilmLookup(form: FilmForm, poster: PosterDraft) {
-  const { filmLookup, createId } = useServices();
-  const { writeTemporaryFile } = useActions();
-  const { showToast } = useOverlay();
   const { searchTitle, ...search } = useLookupSearch();
-  const [posterDownload, setPosterDownload] = useState<Promise<ImageDraft | null> | null>(null);
+  const { replacePoster, ...posterDownload } = useLookupPoster(poster);
+  const filledValuesRef = useRef(new Map<LookupField, string>());
 
   async function startSearch() {
     if (!(await form.trigger('title', { shouldFocus: true }))) return;
@@ -30,41 +26,22 @@ export function useFilmLookup(form: FilmForm, poster: PosterDraft) {
     await searchTitle(form.getValues('title').trim());
   }
 
-  async function downloadPoster(url: string): Promise<ImageDraft | null> {
-    try {
-      const uri = await writeTemporaryFile(`${createId()}.jpg`, await filmLookup.posterBytes(url));
-      const downloadedDraft: ImageDraft = { kind: 'temporary', uri };
-      poster.setDraft((draft) => draft ?? downloadedDraft);
-      return downloadedDraft;
-    } catch {
-      showToast({
-        message: 'Couldn’t download the poster. You can add one yourself.',
-        isError: true,
-      });
-      return null;
-    }
+  function fillField(name: LookupField, value: string) {
+    const currentValue = form.getValues(name) ?? '';
+    const isTyped =
+      currentValue.trim() !== '' && currentValue !== filledValuesRef.current.get(name);
+    if (isTyped) return;
+    filledValuesRef.current.set(name, value);
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
   }
 
   function applyResult(result: FilmLookupResult) {
     search.dismissSearch();
-    for (const name of LOOKUP_FIELDS) {
-      const value = result[name];
-      if (value === undefined || form.getValues(name)?.trim()) continue;
-      form.setValue(name, String(value), { shouldDirty: true, shouldValidate: true });
-    }
-    if (result.posterUrl !== undefined && poster.draft === null) {
-      setPosterDownload(downloadPoster(result.posterUrl).finally(() => setPosterDownload(null)));
-    }
+    for (const name of LOOKUP_FIELDS) fillField(name, String(result[name] ?? ''));
+    replacePoster(result.posterUrl);
   }
 
-  return {
-    ...search,
-    startSearch,
-    applyResult,
-    isDownloadingPoster: posterDownload !== null,
-    /** Resolves to the poster that is being downloaded, or to null when there is none. */
-    waitForPoster: async () => posterDownload,
-  };
+  return { ...search, ...posterDownload, startSearch, applyResult };
 }
 
 export type FilmLookupController = ReturnType<typeof useFilmLookup>;
