@@ -1,8 +1,7 @@
 import { findById } from '@/domain/collections';
 import { getToday } from '@/domain/dates';
-import type { Film } from '@/domain/film';
-import { createFilmFormSchema, hasSameTitleAndYear } from '@/domain/film';
-import { joinDetails } from '@/domain/text';
+import { createFilmFormSchema, type Film } from '@/domain/film';
+import { joinDetails, toNameKey } from '@/domain/text';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useActions, useNotebook } from '@/stores/notebook-context';
 
@@ -11,6 +10,11 @@ import { useOverlay } from './overlay/use-overlay';
 import { Poster } from './poster/poster';
 import { OptionRow } from './ui/option-row';
 import { SelectField } from './ui/select-field';
+
+/** Returns "Sintel · 2010". */
+export function formatFilmLabel(film: Film): string {
+  return joinDetails([film.title, film.year]);
+}
 
 function getFilmSearchText(film: Film): string {
   return `${film.title} ${film.year ?? ''}`;
@@ -40,7 +44,8 @@ function AddFilmRow({ title, onAdd }: AddFilmRowProps) {
     year: '',
     status: 'watched',
   });
-  if (!fields || films.some((film) => hasSameTitleAndYear(film, fields))) return null;
+  const titleKey = toNameKey(title);
+  if (!fields || films.some((film) => toNameKey(film.title) === titleKey)) return null;
 
   const addFilm = () =>
     reportFailure(
@@ -107,7 +112,7 @@ export function FilmField({ filmId, onChange, ...fieldProps }: FilmFieldProps) {
       {...fieldProps}
       icon="film"
       placeholder="Choose a film"
-      valueLabel={film ? joinDetails([film.title, film.year]) : null}
+      valueLabel={film ? formatFilmLabel(film) : null}
       onPress={() => void pickFilm(filmId, onChange)}
     />
   );

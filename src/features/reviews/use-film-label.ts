@@ -1,9 +1,9 @@
+import { formatFilmLabel } from '@/components/film-picker';
 import { findById } from '@/domain/collections';
-import { joinDetails } from '@/domain/text';
 import { useNotebook } from '@/stores/notebook-context';
 
 /** Returns "Sintel · 2010" for `filmId`, or null when no film is linked. */
 export function useFilmLabel(filmId: string | null): string | null {
   const film = useNotebook((state) => findById(state.films, filmId));
-  return film ? joinDetails([film.title, film.year]) : null;
+  return film ? formatFilmLabel(film) : null;
 }
