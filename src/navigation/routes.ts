@@ -16,6 +16,7 @@ export interface WritingFilter {
   reviewStatus: ReviewStatus | null;
   dialogueKind: DialogueKind | null;
   query: string;
+  isSearchOpen: boolean;
 }
 
 /** A tab's parameters are the filter that its list opens with; see `useListFilter`. */

@@ -14,6 +14,8 @@ import {
   renderApp,
 } from '@test/support/render-app';
 
+import { FilmList } from './film-list';
+
 const watchedFilm = createFilmFixture({
   title: 'Amélie',
   status: 'watched',
@@ -53,6 +55,39 @@ describe('Collection', () => {
     await press('Clear filters');
 
     expect(screen.getByRole('radio', { name: 'All, 2' })).toBeChecked();
+  });
+
+  it('sorts by the order chosen from the sort menu', async () => {
+    await openCollection({
+      films: [
+        createFilmFixture({ title: 'Brazil' }),
+        createFilmFixture({ title: 'Alien' }),
+        createFilmFixture({ title: 'Charade' }),
+      ],
+    });
+
+    await press('Sort');
+    await choose('Title');
+
+    // FlashList recycles its rows, so their order in the tree is not their order on screen.
+    expect(screen.UNSAFE_getByType(FilmList).props.films).toMatchObject([
+      { title: 'Alien' },
+      { title: 'Brazil' },
+      { title: 'Charade' },
+    ]);
+  });
+
+  it('shows a new film that the earlier search and chip would hide', async () => {
+    await openCollection();
+    await choose('Watched, 1');
+    await enterText('Search by title', 'amelie');
+
+    await press('Add film');
+    await enterText('Title', 'Brazil');
+    await choose('Want');
+    await press('Save');
+
+    expect(screen.getByRole('button', { name: /^Brazil · Want/ })).toBeOnTheScreen();
   });
 
   it('changes the status through an accessibility action, keeping the rating and date', async () => {

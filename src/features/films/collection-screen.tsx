@@ -12,6 +12,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { formatMonthRange } from '@/domain/dates';
 import { FILM_SORT_ORDERS, type FilmSortOrder } from '@/domain/film-list';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useClearFilterWhenEmpty } from '@/hooks/use-clear-filter-when-empty';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { FilmList } from './film-list';
@@ -30,7 +31,14 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
   const [sortOrder, setSortOrder] = useState<FilmSortOrder>('added');
   const { filmCount, visibleFilms, statusOptions, filter, updateFilter, clearFilter } =
     useCollection(route.params, sortOrder);
-  const addFilm = () => navigation.navigate('FilmEditor', { status: filter.status ?? undefined });
+  useClearFilterWhenEmpty(filmCount === 0, clearFilter);
+
+  function addFilm() {
+    const status = filmCount > 0 ? filter.status : null;
+    // Any part of the filter could hide the new film, whose status can change in the editor.
+    clearFilter();
+    navigation.navigate('FilmEditor', { status: status ?? undefined });
+  }
 
   function showSortMenu() {
     showMenu({

@@ -22,11 +22,21 @@ interface CountCardProps {
   /** Follows the figure: "open". */
   unit?: string;
   /** The parts of the count, each of which opens its own list. */
-  links: CountLink[];
+  links?: CountLink[];
+  /** Plain text in the row of `links`, for a figure that has no list of its own. */
+  caption?: string;
   onPress: () => void;
 }
 
-export function CountCard({ title, icon, count, unit, links, onPress }: CountCardProps) {
+export function CountCard({
+  title,
+  icon,
+  count,
+  unit,
+  links = [],
+  caption,
+  onPress,
+}: CountCardProps) {
   const figure = formatNumber(count);
   return (
     <Card className="grow basis-0 p-0">
@@ -53,6 +63,13 @@ export function CountCard({ title, icon, count, unit, links, onPress }: CountCar
         </View>
       </Touchable>
       <View className="-mt-2.5 flex-row flex-wrap items-center gap-x-1 pl-3.5 pr-1">
+        {caption ? (
+          <View className="min-h-11 shrink justify-center">
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          </View>
+        ) : null}
         {links.map(({ label, isUrgent, onPress: onLinkPress }, index) => (
           <Fragment key={label}>
             {index > 0 && (

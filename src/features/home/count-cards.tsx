@@ -65,15 +65,14 @@ function MaterialsCard() {
   const openTab = useOpenTab();
   const materials = useNotebook((state) => state.materials);
   const filmCount = useMemo(() => countSourceFilms(materials), [materials]);
-  const openMaterials = () => openTab('Materials', {});
-  const label = filmCount > 0 ? `from ${formatCount(filmCount, 'film')}` : 'stills and shots';
+  const caption = filmCount > 0 ? `from ${formatCount(filmCount, 'film')}` : 'stills and shots';
   return (
     <CountCard
       title="Materials"
       icon="images"
       count={materials.length}
-      onPress={openMaterials}
-      links={[{ label, onPress: openMaterials }]}
+      onPress={() => openTab('Materials', {})}
+      caption={caption}
     />
   );
 }

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createCategoryFixture,
+  createDialogueLineFixture,
   createFilmFixture,
   createMaterialFixture,
   createProjectFixture,
+  createReviewFixture,
   createTaskFixture,
 } from '@test/support/record-fixtures';
 import {
@@ -112,6 +114,85 @@ describe('film statistics', () => {
     await setAppState('active');
 
     expect(screen.getByText('Mar 2026 – Feb 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('count cards', () => {
+  const project = createProjectFixture();
+  const filmId = films[0]!.id;
+  const projectId = project.id;
+  const records = {
+    films,
+    projects: [project],
+    reviews: [
+      createReviewFixture({ title: 'Record: draft' }),
+      createReviewFixture({ title: 'Record: finished', status: 'finished' }),
+    ],
+    materials: [
+      createMaterialFixture({ title: 'Record: linked', filmId }),
+      createMaterialFixture({ title: 'Record: unlinked' }),
+    ],
+    dialogueLines: [
+      createDialogueLineFixture({ text: 'Record: excerpt', kind: 'excerpt', filmId }),
+      createDialogueLineFixture({ text: 'Record: original' }),
+    ],
+    tasks: [
+      createTaskFixture({ projectId, title: 'Record: done', status: 'done', progress: 100 }),
+      createTaskFixture({ projectId, title: 'Record: overdue', dueDate: '2027-01-09' }),
+      createTaskFixture({ projectId, title: 'Record: undated' }),
+    ],
+  };
+
+  it.each([
+    ['Reviews: 2', ['draft', 'finished']],
+    ['Reviews: 1 draft', ['draft']],
+    ['Reviews: 1 finished', ['finished']],
+    ['Materials: 2', ['linked', 'unlinked']],
+    ['Dialogue: 2 lines', ['excerpt', 'original']],
+    ['Dialogue: 1 original', ['original']],
+    ['Tasks: 2 open', ['overdue', 'undated']],
+    ['Tasks: 1 done', ['done']],
+    ['Tasks: 1 overdue', ['overdue']],
+  ])('"%s" opens exactly the records that it counts', async (name, expectedNames) => {
+    await renderApp(records);
+
+    await press(name);
+
+    const titles = screen.getAllByText(/^Record: /).map(({ props }) => props.children);
+    expect(titles.sort()).toEqual(expectedNames.map((expectedName) => `Record: ${expectedName}`));
+  });
+
+  it('shows the number of source films as plain text', async () => {
+    await renderApp(records);
+
+    expect(screen.getByText('from 1 film')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /from 1 film/ })).toBeNull();
+  });
+});
+
+describe('a count of 0', () => {
+  it('does not hide the first review', async () => {
+    await renderApp();
+    await press('Reviews: 0 finished');
+
+    await press('Write a review');
+    await enterText('Title', 'Blue');
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: /^Blue, Draft/ })).toBeOnTheScreen();
+  });
+
+  it('does not hide a first film that is added from Home', async () => {
+    await renderApp();
+    await press('Watched: 0 films');
+    await openTab('Home');
+
+    await press('Start by adding a film');
+    await enterText('Title', 'Alien');
+    await press('Save');
+    await openTab('Collection');
+
+    expect(listFilmRowTitles()).toEqual(['Alien']);
   });
 });
 

@@ -18,6 +18,7 @@ import { CardHeading } from './card-heading';
 import { CategoryDonut } from './category-donut';
 import { CategoryLegend, type LegendEntry } from './category-legend';
 import { useOpenTab } from './use-open-tab';
+import { UNCATEGORISED_LABEL } from '../materials/use-counted-categories';
 
 /** Below this width, in points at the user's text size, the legend goes under the donut. */
 const SIDE_BY_SIDE_MIN_WIDTH = 370;
@@ -54,7 +55,7 @@ function useCategoryEntries() {
   const uncategorisedEntry = uncategorised && {
     ...uncategorised,
     key: 'uncategorised',
-    label: 'Uncategorised',
+    label: UNCATEGORISED_LABEL,
     color: CHART_UNCATEGORISED,
     onPress: () => openTab('Materials', { categoryId: null }),
   };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { type SearchFilter, SearchToggle } from '@/components/search-toggle';
 import { AddButton, IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
@@ -9,7 +10,7 @@ interface MaterialsHeaderProps {
   materialCount: number;
   query: string;
   isSearchOpen: boolean;
-  onSearchChange: (changes: { query: string; isSearchOpen?: boolean }) => void;
+  onSearchChange: (changes: Partial<SearchFilter>) => void;
   onAdd: () => void;
 }
 
@@ -28,14 +29,7 @@ export function MaterialsHeader({
       title="Materials"
       actions={
         <>
-          {hasMaterials && (
-            <IconButton
-              icon={isSearchOpen ? 'close' : 'search'}
-              label={isSearchOpen ? 'Close search' : 'Search'}
-              color="onHeader"
-              onPress={() => onSearchChange({ query: '', isSearchOpen: !isSearchOpen })}
-            />
-          )}
+          {hasMaterials && <SearchToggle isSearchOpen={isSearchOpen} onChange={onSearchChange} />}
           <IconButton
             icon="categories"
             label="Categories"

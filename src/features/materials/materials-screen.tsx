@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { TextButton } from '@/components/ui/text-button';
 import { SCREEN_MARGIN } from '@/constants/tokens';
 import type { Material } from '@/domain/material';
+import { useClearFilterWhenEmpty } from '@/hooks/use-clear-filter-when-empty';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useNotebook } from '@/stores/notebook-context';
 
@@ -26,6 +27,7 @@ export function MaterialsScreen({ navigation, route }: TabScreenProps<'Materials
   const { categoryId, query } = filter;
   const pickImage = useImagePicker();
   const deleteMaterial = useDeleteMaterial();
+  useClearFilterWhenEmpty(materialCount === 0, clearFilter);
 
   const openViewer = useCallback(
     ({ id }: Material) => {
@@ -42,8 +44,8 @@ export function MaterialsScreen({ navigation, route }: TabScreenProps<'Materials
   async function addMaterial() {
     const imageUri = await pickImage();
     if (imageUri === null) return;
-    // A search would hide the new material.
-    updateFilter({ query: '', isSearchOpen: false });
+    // Any part of the filter could hide the new material, whose category can change in the editor.
+    clearFilter();
     navigation.navigate('MaterialEditor', { imageUri, categoryId: category?.id });
   }
 

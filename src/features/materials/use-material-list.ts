@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { CLOSED_SEARCH, type SearchFilter } from '@/components/search-toggle';
 import type { FilterOption } from '@/components/ui/filter-chips';
 import { findById } from '@/domain/collections';
 import { type MaterialFilter, matchesMaterialFilter } from '@/domain/material';
@@ -9,12 +10,7 @@ import type { TabParams } from '@/navigation/routes';
 import { UNCATEGORISED_LABEL, useCountedCategories } from './use-counted-categories';
 import { useMaterialSearch } from './use-material-search';
 
-interface MaterialListFilter extends Pick<MaterialFilter, 'categoryId'> {
-  query: string;
-  isSearchOpen: boolean;
-}
-
-const DEFAULT_FILTER: MaterialListFilter = { query: '', isSearchOpen: false };
+const DEFAULT_FILTER: SearchFilter & Pick<MaterialFilter, 'categoryId'> = CLOSED_SEARCH;
 
 /** The Materials tab's filter, its chips and the materials that pass it. */
 export function useMaterialList(routeParams: TabParams['Materials']) {

@@ -123,3 +123,35 @@ it('deletes a review after confirmation', async () => {
 
   expect(listVisibleTitles()).toEqual(['Sodium light']);
 });
+
+it('shows a new review that the earlier search and chip would hide', async () => {
+  await openReviews();
+  await choose('Finished, 1');
+  await search('sodium');
+
+  await press('New review');
+  await enterText('Title', 'Blue');
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: /^Blue, Draft/ })).toBeVisible();
+});
+
+it('closes the search when Home replaces the filter', async () => {
+  await openReviews();
+  await search('sodium');
+  await openTab('Home');
+
+  await press('Reviews: 2');
+
+  expect(screen.getByRole('radio', { name: 'Reviews' })).toBeChecked();
+});
+
+it('does not offer to add a film whose title is already stored', async () => {
+  await openReviews();
+  await press('New review');
+  await press('Link a film');
+
+  await enterText('Search or add a film', 'amélie ');
+
+  expect(screen.queryByRole('button', { name: /^Add “/ })).toBeNull();
+});

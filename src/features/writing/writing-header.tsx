@@ -1,10 +1,11 @@
-import { useState } from 'react';
-
-import { AddButton, IconButton } from '@/components/ui/icon-button';
+import { SearchToggle } from '@/components/search-toggle';
+import { AddButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { WritingFilter, WritingSegment } from '@/navigation/routes';
+
+import { CLEARED_WRITING_FILTER } from './writing-filter';
 
 const SEGMENTS: readonly WritingSegment[] = ['reviews', 'dialogue'];
 const SEGMENT_LABELS = { reviews: 'Reviews', dialogue: 'Dialogue' };
@@ -30,11 +31,12 @@ export function WritingHeader({
   addLabel,
   onAdd,
 }: WritingHeaderProps) {
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const { isSearchOpen } = filter;
 
-  function toggleSearch() {
-    setIsSearchOpen(!isSearchOpen);
-    updateFilter({ query: '' });
+  function addRecord() {
+    // Any part of the filter could hide the new review or line.
+    updateFilter(CLEARED_WRITING_FILTER);
+    onAdd();
   }
 
   return (
@@ -43,13 +45,8 @@ export function WritingHeader({
       title="Writing"
       actions={
         <>
-          <IconButton
-            icon={isSearchOpen ? 'close' : 'search'}
-            label={isSearchOpen ? 'Close search' : 'Search'}
-            color="onHeader"
-            onPress={toggleSearch}
-          />
-          <AddButton label={addLabel} onPress={onAdd} />
+          <SearchToggle isSearchOpen={isSearchOpen} onChange={updateFilter} />
+          <AddButton label={addLabel} onPress={addRecord} />
         </>
       }
     >
