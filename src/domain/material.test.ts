@@ -33,7 +33,8 @@ describe('materialFieldsSchema', () => {
 
   it.each([
     [{ title: ' ' }, 'The title can’t be empty.'],
-    [{ title: 'Dunes', timecode: '00:61:00' }, 'The timecode must look like 1:02:03 or 2:03.'],
+    [{ title: 'Dunes', timecode: '00:61:00' }, 'The timecode’s minutes and seconds go up to 59.'],
+    [{ title: 'Dunes', timecode: '12' }, 'The timecode must look like 1:02:03 or 2:03.'],
   ])('rejects %j', (fields, expectedMessage) => {
     expect(materialFieldsSchema.safeParse(fields).error?.issues).toMatchObject([
       { message: expectedMessage },

@@ -6,12 +6,16 @@ import {
   LONG_TEXT_MAX_LENGTH,
   updatedRecordShape,
 } from './field-schemas';
-import { parseTimecode } from './timecode';
+import { hasTimecodeFormat, parseTimecode } from './timecode';
 
 const timecodeSchema = createOptionalTextSchema('timecode')
+  .refine((text) => text === null || hasTimecodeFormat(text), {
+    error: 'The timecode must look like 1:02:03 or 2:03.',
+    abort: true,
+  })
   .refine(
     (text) => text === null || parseTimecode(text) !== null,
-    'The timecode must look like 1:02:03 or 2:03.',
+    'The timecode’s minutes and seconds go up to 59.',
   )
   .transform((text) => (text === null ? null : parseTimecode(text)));
 

@@ -139,7 +139,8 @@ describe('a new material', () => {
 
   it.each([
     ['Title', ' ', 'The title can’t be empty.'],
-    ['Timecode', '00:61:00', 'The timecode must look like 1:02:03 or 2:03.'],
+    ['Timecode', '00:61:00', 'The timecode’s minutes and seconds go up to 59.'],
+    ['Timecode', '12', 'The timecode must look like 1:02:03 or 2:03.'],
   ])('shows an inline error when %s is %j', async (label, text, expectedMessage) => {
     await openNewMaterial();
 
