@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -8,6 +7,9 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { formatNumber } from '@/domain/text';
+import { mergeClassNames } from '@/lib/class-names';
+
+import { useIsSingleColumn } from './count-card-layout';
 
 interface CountLink {
   label: string;
@@ -38,17 +40,21 @@ export function CountCard({
   onPress,
 }: CountCardProps) {
   const figure = formatNumber(count);
+  // A full-width card has room for its links beside the figure.
+  const isFullWidth = useIsSingleColumn();
   return (
-    <Card className="grow basis-0 p-0">
+    <Card
+      className={mergeClassNames('grow basis-0 p-0', isFullWidth && 'flex-row flex-wrap items-end')}
+    >
       <Touchable
         aria-label={`${title}: ${unit ? `${figure} ${unit}` : figure}`}
         haptic="selection"
-        className="gap-1 px-3.5 pt-3.5"
+        className={mergeClassNames('gap-1 px-3.5 pt-3.5', isFullWidth && 'grow pb-2.5')}
         onPress={onPress}
       >
         <View className="flex-row items-center gap-1.5">
           <Icon name={icon} size={17} color="textMuted" />
-          <Text variant="label" color="textMuted" className="flex-1">
+          <Text variant="label" color="textMuted" className={isFullWidth ? undefined : 'flex-1'}>
             {title}
           </Text>
           <Icon name="forward" size={16} color="textMuted" />
@@ -62,7 +68,12 @@ export function CountCard({
           ) : null}
         </View>
       </Touchable>
-      <View className="-mt-2.5 flex-row flex-wrap items-center gap-x-1 pl-3.5 pr-1">
+      <View
+        className={mergeClassNames(
+          '-mt-2.5 shrink flex-row flex-wrap items-center gap-x-1 pl-3.5',
+          isFullWidth ? 'pr-3.5' : 'pr-1',
+        )}
+      >
         {caption ? (
           <View className="min-h-11 shrink justify-center">
             <Text variant="caption" color="textMuted">
@@ -71,21 +82,16 @@ export function CountCard({
           </View>
         ) : null}
         {links.map(({ label, isUrgent, onPress: onLinkPress }, index) => (
-          <Fragment key={label}>
-            {index > 0 && (
-              <Text aria-hidden variant="caption" color="textMuted">
-                ·
-              </Text>
-            )}
-            <TextButton
-              label={label}
-              aria-label={`${title}: ${label}`}
-              variant={isUrgent ? 'label' : 'caption'}
-              color={isUrgent ? 'danger' : 'textMuted'}
-              className="justify-start"
-              onPress={onLinkPress}
-            />
-          </Fragment>
+          <TextButton
+            key={label}
+            // A separate separator would sit off centre after a label narrower than its target.
+            label={index < links.length - 1 ? `${label} ·` : label}
+            aria-label={`${title}: ${label}`}
+            variant={isUrgent ? 'label' : 'caption'}
+            color={isUrgent ? 'danger' : 'textMuted'}
+            className={isFullWidth ? 'justify-end' : 'justify-start'}
+            onPress={onLinkPress}
+          />
         ))}
       </View>
     </Card>

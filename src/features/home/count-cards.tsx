@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { countWhere } from '@/domain/collections';
 import type { DialogueKind } from '@/domain/dialogue-line';
@@ -12,10 +12,8 @@ import { useToday } from '@/hooks/use-today';
 import { useNotebook } from '@/stores/notebook-context';
 
 import { CountCard } from './count-card';
+import { useIsSingleColumn } from './count-card-layout';
 import { useOpenTab } from './use-open-tab';
-
-/** Below this width, in points at the user's text size, the cards take a row each. */
-const TWO_COLUMN_MIN_WIDTH = 350;
 
 function ReviewsCard() {
   const openTab = useOpenTab();
@@ -102,17 +100,14 @@ function TasksCard() {
 }
 
 export function CountCards() {
-  const { width, fontScale } = useWindowDimensions();
+  const isSingleColumn = useIsSingleColumn();
   const cards = [
     <ReviewsCard key="reviews" />,
     <DialogueCard key="dialogue" />,
     <MaterialsCard key="materials" />,
     <TasksCard key="tasks" />,
   ];
-  const rows =
-    width / fontScale < TWO_COLUMN_MIN_WIDTH
-      ? cards.map((card) => [card])
-      : [cards.slice(0, 2), cards.slice(2)];
+  const rows = isSingleColumn ? cards.map((card) => [card]) : [cards.slice(0, 2), cards.slice(2)];
   return rows.map((row, rowIndex) => (
     <View key={rowIndex} className="flex-row gap-3">
       {row}
