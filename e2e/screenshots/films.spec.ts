@@ -35,6 +35,9 @@ test('film detail', async ({ preview, capture }) => {
   await preview.enterText('Search by title', 'mood for');
   await preview.press(FILM_ROW);
   await capture('film-detail');
+  await preview.press(/Change rating$/);
+  await capture('film-detail-rating');
+  await preview.press('Save rating');
   await preview.scrollBy(2000);
   await capture('film-detail-end');
   await preview.press('Edit film');

@@ -32,7 +32,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   FilmDetail: { filmId: string };
-  FilmEditor: { filmId?: string; status?: FilmStatus } | undefined;
+  FilmEditor: { filmId?: string; status?: FilmStatus; title?: string } | undefined;
   /** `query` is the search text of the list that opens the viewer. */
   MaterialViewer: { materialId: string; filter: MaterialFilter; query?: string };
   /** `imageUri` is a temporary file from `useImagePicker`. */

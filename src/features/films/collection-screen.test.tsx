@@ -57,6 +57,24 @@ describe('Collection', () => {
     expect(screen.getByRole('radio', { name: 'All, 2' })).toBeChecked();
   });
 
+  it('carries a searched title that is missing into the editor', async () => {
+    await openCollection();
+    await enterText('Search by title', 'Brazil ');
+
+    await press('Add “Brazil”');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Brazil');
+  });
+
+  it('does not offer to add a title that only the chip hides', async () => {
+    await openCollection();
+    await choose('Watched, 1');
+
+    await enterText('Search by title', 'heat');
+
+    expect(screen.queryByRole('button', { name: /^Add “/ })).toBeNull();
+  });
+
   it('sorts by the order chosen from the sort menu', async () => {
     await openCollection({
       films: [
@@ -141,6 +159,38 @@ describe('Collection', () => {
 });
 
 describe('Film detail', () => {
+  it('says that Want cleared the rating and date', async () => {
+    await openCollection();
+    await press(WATCHED_ROW);
+
+    await choose('Want');
+
+    expect(screen.getByText('Moved to Want. Rating and date cleared.')).toBeOnTheScreen();
+  });
+
+  it('restores the rating and date when the status returns from Want', async () => {
+    const device = await openCollection({ films: [watchedFilm] });
+    await press(WATCHED_ROW);
+    await choose('Want');
+
+    await choose('Rewatch');
+
+    expect((await device.readStoredState()).films).toMatchObject([
+      { status: 'rewatch', rating: 8, watchedOn: '2026-12-21' },
+    ]);
+  });
+
+  it('changes the rating in a sheet', async () => {
+    const device = await openCollection({ films: [watchedFilm] });
+    await press(WATCHED_ROW);
+    await press('Rated 8 out of 10. Change rating');
+
+    fireEvent(screen.getByLabelText('Rating'), 'valueChange', 9.5);
+    await press('Save rating');
+
+    expect((await device.readStoredState()).films).toMatchObject([{ rating: 9.5 }]);
+  });
+
   it('opens once on a double tap', async () => {
     await openCollection();
     const row = screen.getByRole('button', { name: WATCHED_ROW });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useOverlay } from '@/components/overlay/use-overlay';
 import { Chip } from '@/components/ui/chip';
-import { EmptyState, NoMatchesState } from '@/components/ui/empty-state';
+import { EmptyState } from '@/components/ui/empty-state';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { AddButton, IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -16,6 +16,7 @@ import { useClearFilterWhenEmpty } from '@/hooks/use-clear-filter-when-empty';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { FilmList } from './film-list';
+import { NoFilmMatches } from './no-film-matches';
 import { useCollection } from './use-collection';
 
 const SORT_LABELS: Record<FilmSortOrder, string> = {
@@ -33,11 +34,11 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
     useCollection(route.params, sortOrder);
   useClearFilterWhenEmpty(filmCount === 0, clearFilter);
 
-  function addFilm() {
+  function addFilm(title?: string) {
     const status = filmCount > 0 ? filter.status : null;
     // Any part of the filter could hide the new film, whose status can change in the editor.
     clearFilter();
-    navigation.navigate('FilmEditor', { status: status ?? undefined });
+    navigation.navigate('FilmEditor', { status: status ?? undefined, title });
   }
 
   function showSortMenu() {
@@ -57,13 +58,13 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
         <ScreenHeader
           overline="No films yet"
           title="Collection"
-          actions={<AddButton label="Add film" onPress={addFilm} />}
+          actions={<AddButton label="Add film" onPress={() => addFilm()} />}
         />
         <EmptyState
           icon="film"
           title="Start your collection"
           message="List the films you want to watch, have watched and would watch again."
-          action={{ label: 'Add a film', onPress: addFilm }}
+          action={{ label: 'Add a film', onPress: () => addFilm() }}
         />
       </Screen>
     );
@@ -80,7 +81,7 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
         actions={
           <>
             <IconButton icon="sort" label="Sort" color="onHeader" onPress={showSortMenu} />
-            <AddButton label="Add film" onPress={addFilm} />
+            <AddButton label="Add film" onPress={() => addFilm()} />
           </>
         }
       >
@@ -108,7 +109,7 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
         </View>
       )}
       {visibleFilms.length === 0 ? (
-        <NoMatchesState title="No films match" onClear={clearFilter} />
+        <NoFilmMatches query={filter.query} onAdd={addFilm} onClear={clearFilter} />
       ) : (
         <FilmList films={visibleFilms} scrollResetKey={JSON.stringify([filter, sortOrder])} />
       )}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlay } from '@/components/overlay/use-overlay';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -15,6 +16,7 @@ import { useNotebook } from '@/stores/notebook-context';
 import { FilmDetailBar } from './film-detail-bar';
 import { FilmHero } from './film-hero';
 import { LinkedRow } from './linked-row';
+import { RatingSheet } from './rating-sheet';
 import { useFilmCommands } from './use-film-commands';
 import { useLinkedRows } from './use-linked-rows';
 
@@ -47,10 +49,12 @@ export function FilmDetailScreen({ navigation, route }: StackScreenProps<'FilmDe
   const film = useNotebook((state) => findById(state.films, filmId));
   const { rows, newestMaterial } = useLinkedRows(filmId);
   const { deleteFilm } = useFilmCommands();
+  const { openSheet } = useOverlay();
   const scrollOffset = useSharedValue(0);
   const editFilm = () => navigation.navigate('FilmEditor', { filmId });
   useLeaveWhenDeleted(film === undefined);
   if (!film) return null;
+  const rateFilm = () => void openSheet((close) => <RatingSheet film={film} onSaved={close} />);
 
   return (
     <Screen>
@@ -62,7 +66,7 @@ export function FilmDetailScreen({ navigation, route }: StackScreenProps<'FilmDe
         contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
         ListHeaderComponent={
           <>
-            <FilmHero film={film} backdropFileName={newestMaterial?.imageUri} onRate={editFilm} />
+            <FilmHero film={film} backdropFileName={newestMaterial?.imageUri} onRate={rateFilm} />
             <FilmOverview film={film} />
           </>
         }

@@ -10,12 +10,13 @@ import { Perforations } from '@/components/ui/perforations';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useColors } from '@/components/ui/theme-scope';
+import { Touchable } from '@/components/ui/touchable';
 import { FLOATING_SHADOW } from '@/constants/tokens';
 import { formatDate } from '@/domain/dates';
 import type { Film } from '@/domain/film';
 import { joinDetails } from '@/domain/text';
 
-import { Rating } from './rating';
+import { describeRating, Rating } from './rating';
 
 const BACKDROP_HEIGHT = 220;
 const POSTER_TOP = 112;
@@ -101,7 +102,13 @@ export function FilmHero({ film, backdropFileName, onRate }: FilmHeroProps) {
                   onPress={onRate}
                 />
               ) : (
-                <Rating rating={film.rating} variant="heading" color="headerAccent" />
+                <Touchable
+                  aria-label={`${describeRating(film.rating)}. Change rating`}
+                  className="-my-2.5 min-h-11 min-w-11 justify-center"
+                  onPress={onRate}
+                >
+                  <Rating rating={film.rating} variant="heading" color="headerAccent" />
+                </Touchable>
               )}
               {film.watchedOn !== null && (
                 <Text variant="caption" color="onHeaderMuted">

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { useOverlay } from '@/components/overlay/use-overlay';
 import { countWhere } from '@/domain/collections';
@@ -8,6 +8,12 @@ import { formatCount, joinWithAnd } from '@/domain/text';
 import { useActions, useNotebookReader } from '@/stores/notebook-context';
 
 const STATUS_FAILURE_MESSAGE = 'Couldn’t change the status. Try again.';
+
+function describeStatusChange(film: Film, status: FilmStatus): string {
+  const message = `Moved to ${FILM_STATUS_LABELS[status]}`;
+  if (status !== 'want') return message;
+  return `${message}. ${film.rating === null ? 'Date' : 'Rating and date'} cleared.`;
+}
 
 function describeDeletion(
   filmId: string,
@@ -29,25 +35,29 @@ export function useFilmCommands() {
   const actions = useActions();
   const readNotebook = useNotebookReader();
   const { confirmDelete, reportFailure, showToast } = useOverlay();
+  /** The film that was last moved to Want, as it was before that cleared its rating and date. */
+  const clearedFilmRef = useRef<Film | null>(null);
 
   return useMemo(
     () => ({
-      /** Applies `status` at once, and offers an Undo that restores the rating and date too. */
+      /**
+       * Applies `status` at once and offers an Undo. Both the Undo and a move back from Want restore
+       * the rating and date that Want cleared.
+       */
       changeStatus: async (film: Film, status: FilmStatus) => {
-        const previous = { status: film.status, rating: film.rating, watchedOn: film.watchedOn };
-        const undo = () =>
-          void reportFailure(actions.updateFilmViewing(film.id, previous), STATUS_FAILURE_MESSAGE);
-        if (
-          await reportFailure(
-            actions.updateFilmViewing(film.id, { status }),
+        const saveViewing = (newStatus: FilmStatus, { rating, watchedOn }: Film) =>
+          reportFailure(
+            actions.updateFilmViewing(film.id, { status: newStatus, rating, watchedOn }),
             STATUS_FAILURE_MESSAGE,
-          )
-        ) {
-          showToast({
-            message: `Moved to ${FILM_STATUS_LABELS[status]}`,
-            action: { label: 'Undo', onPress: undo },
-          });
-        }
+          );
+        const clearedFilm = clearedFilmRef.current;
+        const isRestoring = film.status === 'want' && clearedFilm?.id === film.id;
+        if (!(await saveViewing(status, isRestoring ? clearedFilm : film))) return;
+        if (status === 'want') clearedFilmRef.current = film;
+        showToast({
+          message: describeStatusChange(film, status),
+          action: { label: 'Undo', onPress: () => void saveViewing(film.status, film) },
+        });
       },
 
       deleteFilm: (film: Film) =>

@@ -11,7 +11,6 @@ import {
   type Film,
   type FilmFields,
   type FilmFormValues,
-  type FilmStatus,
   hasSameTitleAndYear,
 } from '@/domain/film';
 import { useToday } from '@/hooks/use-today';
@@ -23,9 +22,12 @@ import { useFilmLookup } from './use-film-lookup';
 
 export type FilmForm = UseFormReturn<FilmFormValues, unknown, FilmFields>;
 
-function createDefaultValues(film: Film | undefined, status: FilmStatus = 'want'): FilmFormValues {
+function createDefaultValues(
+  film: Film | undefined,
+  { status = 'want', title = '' }: StackParams['FilmEditor'] = {},
+): FilmFormValues {
   return {
-    title: film?.title ?? '',
+    title: film?.title ?? title,
     year: film?.year?.toString() ?? '',
     director: film?.director ?? '',
     genre: film?.genre ?? '',
@@ -45,7 +47,7 @@ export function useFilmEditor(params: StackParams['FilmEditor']) {
   const [film] = useState(() => findById(readNotebook().films, params?.filmId));
   const form: FilmForm = useForm({
     resolver: zodResolver(createFilmFormSchema(useToday())),
-    defaultValues: createDefaultValues(film, params?.status),
+    defaultValues: createDefaultValues(film, params),
   });
   const poster = useImageDraft<ImageDraft | null>(
     film?.posterUri ? { kind: 'stored', fileName: film.posterUri } : null,

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { DatePickerSheet } from '@/components/overlay/date-picker-sheet';
 import { useOverlay } from '@/components/overlay/use-overlay';
@@ -7,15 +6,13 @@ import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
-import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { formatDate, type LocalDate } from '@/domain/dates';
-import { FILM_STATUS_LABELS, FILM_STATUSES, MAX_RATING, RATING_STEP } from '@/domain/film';
+import { FILM_STATUS_LABELS, FILM_STATUSES } from '@/domain/film';
 import { useToday } from '@/hooks/use-today';
 
-import { describeRating, Rating } from './rating';
+import { RatingControl } from './rating-control';
 import type { FilmForm } from './use-film-editor';
 
 function RatingField({ form }: { form: FilmForm }) {
@@ -23,38 +20,7 @@ function RatingField({ form }: { form: FilmForm }) {
     control: form.control,
     name: 'rating',
   }).field;
-  return (
-    <>
-      <View className="min-h-11 flex-row items-center gap-3">
-        <Text variant="label" className="flex-1">
-          Rating
-        </Text>
-        {rating === null ? (
-          <Text color="textMuted">Not rated</Text>
-        ) : (
-          <>
-            <Rating rating={rating} variant="headline" />
-            <TextButton
-              label="Clear"
-              aria-label="Clear rating"
-              variant="label"
-              color="textMuted"
-              className="justify-end"
-              onPress={() => onChange(null)}
-            />
-          </>
-        )}
-      </View>
-      <Slider
-        label="Rating"
-        value={rating}
-        valueLabel={rating === null ? 'Not rated' : describeRating(rating)}
-        max={MAX_RATING}
-        step={RATING_STEP}
-        onChange={onChange}
-      />
-    </>
-  );
+  return <RatingControl rating={rating} onChange={onChange} />;
 }
 
 /** An empty `watchedOn` shows as today, which is what Save stores. */
