@@ -18,6 +18,7 @@ export function ReviewTagsSheet({ draft, onDone }: { draft: ReviewDraft; onDone:
   return (
     <SheetBody title="Tag this review" message="Search finds a review by its tags.">
       <TagsField
+        autoFocus
         tags={tags}
         suggestions={suggestions}
         onChange={(editedTags) => draft.setDetails({ tags: editedTags })}
