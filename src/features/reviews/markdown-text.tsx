@@ -3,22 +3,21 @@ import { View } from 'react-native';
 import Markdown, {
   type ASTNode,
   AstRenderer,
-  MarkdownIt,
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
 
 import { Text } from '@/components/ui/text';
-import { FONT_FAMILIES, type TextVariant } from '@/constants/tokens';
+import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@/constants/tokens';
 import { hasExcessiveMarkup } from '@/domain/markdown-blocks';
 
-// Syntax whose rule is disabled is shown as typed, and so is HTML.
-const markdownParser = MarkdownIt({ html: false, typographer: false }).disable([
-  // These would fetch an image or open a link.
-  ...['image', 'link', 'autolink', 'reference'],
-  // These would reinterpret ordinary prose, such as an indented paragraph.
-  ...['code', 'fence', 'backticks', 'table', 'lheading', 'entity'],
-]);
+import { markdownParser } from './markdown-parser';
+
+/** Each code span is a text element, and hundreds in one block are slow to mount. */
+const SPAN_MARKER_MAX_COUNT = 200;
+const SPAN_MARKER_PATTERN = /`/g;
+
+const CJK_RUN_PATTERN = /([\u2E80-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]+)/;
 
 const HEADING_VARIANTS: Record<string, TextVariant> = {
   heading1: 'headline',
@@ -48,16 +47,42 @@ function getFontFamily(ancestors: ASTNode[]): string {
   return isItalic ? FONT_FAMILIES.serifItalic : FONT_FAMILIES.serif;
 }
 
+/** The bundled bold face has no CJK glyphs, and the system's fallback face needs a weight. */
+function renderBoldContent(content: string, variant: TextVariant): ReactNode[] {
+  // `split` puts each captured run at an odd index.
+  return content.split(CJK_RUN_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} variant={variant} style={{ fontWeight: 'bold' }}>
+        {part}
+      </Text>
+    ),
+  );
+}
+
 const renderText: RenderFunction = ({ key, content }, _children, ancestors) => {
+  const variant = getTextVariant(ancestors);
   return (
     <Text
       key={key}
-      variant={getTextVariant(ancestors)}
+      variant={variant}
       style={[
         { fontFamily: getFontFamily(ancestors) },
         hasAncestor(ancestors, 's') && { textDecorationLine: 'line-through' },
       ]}
     >
+      {hasAncestor(ancestors, 'strong') ? renderBoldContent(content, variant) : content}
+    </Text>
+  );
+};
+
+const renderCode: RenderFunction = ({ key, content }, _children, ancestors) => {
+  const variant = getTextVariant(ancestors);
+  // The monospaced face looks larger than the serif at the same size.
+  const fontSize = TEXT_STYLES[variant].fontSize - 2;
+  return (
+    <Text key={key} variant={variant} style={{ fontFamily: FONT_FAMILIES.mono, fontSize }}>
       {content}
     </Text>
   );
@@ -113,6 +138,7 @@ const RENDER_RULES: RenderRules = {
     );
   },
   text: renderText,
+  code_inline: renderCode,
   strong: renderInlineChildren,
   em: renderInlineChildren,
   s: renderInlineChildren,
@@ -126,9 +152,15 @@ const RENDER_RULES: RenderRules = {
 
 const markdownRenderer = new AstRenderer(RENDER_RULES, {});
 
+function hasExcessiveSpans(source: string): boolean {
+  return (source.match(SPAN_MARKER_PATTERN)?.length ?? 0) > SPAN_MARKER_MAX_COUNT;
+}
+
 /** Renders one block of a review's Markdown. */
 export const MarkdownText = memo(function MarkdownText({ source }: { source: string }) {
-  if (hasExcessiveMarkup(source)) return <Text variant="prose">{source}</Text>;
+  if (hasExcessiveMarkup(source) || hasExcessiveSpans(source)) {
+    return <Text variant="prose">{source}</Text>;
+  }
   return (
     <Markdown markdownit={markdownParser} renderer={markdownRenderer}>
       {source}
