@@ -1,4 +1,4 @@
-import { type TextStyle, View } from 'react-native';
+import { type TextStyle, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -12,7 +12,11 @@ import { formatCount } from '@/domain/text';
 
 import type { ReviewDraft } from './review-draft';
 import type { TextEdit } from './use-body-editor';
-import { TOOLBAR_HEIGHT } from './writer-layout';
+import { TOOLBAR_BUTTON_ROW_HEIGHT, TOOLBAR_GUTTER_HEIGHT } from './writer-layout';
+
+const WORD_COUNT_MAX_FONT_SCALE = 1.2;
+/** The narrowest window that fits the longest word count beside six buttons, at font scale 1. */
+const INLINE_WORD_COUNT_MIN_WIDTH = 375;
 
 interface FormatButton {
   label: string;
@@ -56,9 +60,9 @@ function WordCount({ draft }: { draft: ReviewDraft }) {
     <Text
       variant="caption"
       color="textMuted"
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.2}
-      className="flex-1 text-right"
+      numberOfLines={1}
+      maxFontSizeMultiplier={WORD_COUNT_MAX_FONT_SCALE}
+      className="text-right"
     >
       {formatCount(wordCount, 'word')}
     </Text>
@@ -80,11 +84,18 @@ export function WriterToolbar({
   onTogglePreview,
 }: WriterToolbarProps) {
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isWordCountInline =
+    isPreviewing ||
+    width >= INLINE_WORD_COUNT_MIN_WIDTH * Math.min(fontScale, WORD_COUNT_MAX_FONT_SCALE);
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View className="justify-center bg-surface px-4" style={{ height: TOOLBAR_GUTTER_HEIGHT }}>
+        {!isWordCountInline && <WordCount draft={draft} />}
+      </View>
       <View
         className="flex-row items-center border-t border-border bg-background px-1.5"
-        style={{ height: TOOLBAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom }}
+        style={{ height: TOOLBAR_BUTTON_ROW_HEIGHT + insets.bottom, paddingBottom: insets.bottom }}
       >
         {isPreviewing ? (
           <Text variant="overline" color="accent" maxFontSizeMultiplier={1.5} className="pl-[18px]">
@@ -105,7 +116,7 @@ export function WriterToolbar({
             </Touchable>
           ))
         )}
-        <WordCount draft={draft} />
+        <View className="flex-1">{isWordCountInline && <WordCount draft={draft} />}</View>
         <IconButton
           icon={isPreviewing ? 'edit' : 'preview'}
           label={isPreviewing ? 'Edit' : 'Preview'}
