@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
+import { findBlockIndex } from '@/domain/markdown-block-search';
 import { type MarkdownBlock, splitMarkdownBlocks } from '@/domain/markdown-blocks';
 import { normalizeReviewTitle, UNTITLED_REVIEW_TITLE } from '@/domain/review';
 import { formatTags } from '@/domain/tags';
@@ -13,29 +14,43 @@ import type { ReviewDraft } from './review-draft';
 import { useFilmLabel } from './use-film-label';
 import { PAGE_MARGIN } from './writer-layout';
 
-function renderBlock({ item }: { item: MarkdownBlock }) {
-  return (
-    <View className={item.isContinued ? 'pb-0' : 'pb-4'}>
-      <MarkdownText source={item.source} />
-    </View>
-  );
+interface ReviewPreviewProps {
+  draft: ReviewDraft;
+  /** The preview opens at the block that holds this index of the body. */
+  cursorIndex: number;
 }
 
 /** The review as its reader sees it. Only the blocks on screen are parsed and mounted. */
-export function ReviewPreview({ draft }: { draft: ReviewDraft }) {
+export function ReviewPreview({ draft, cursorIndex }: ReviewPreviewProps) {
   const { title, filmId, body, tags } = useStore(draft.store);
   const filmLabel = useFilmLabel(filmId);
   const blocks = useMemo(() => splitMarkdownBlocks(body), [body]);
+  const cursorBlockIndex = findBlockIndex(body, blocks, cursorIndex);
+
+  // The spacing is above a block, so that the opening block starts below the page's top fade.
+  const renderBlock = useCallback(
+    ({ item, index }: ListRenderItemInfo<MarkdownBlock>) => (
+      <View className={blocks[index - 1]?.isContinued ? 'pt-0' : 'pt-4'}>
+        <MarkdownText source={item.source} />
+      </View>
+    ),
+    [blocks],
+  );
+
   return (
     <View className="absolute inset-0 bg-surface">
-      <List
+      {/* Not `List`, which starts at the top and does not anchor rows while it measures earlier ones. */}
+      <FlashList
         data={blocks}
+        keyExtractor={(block) => block.id}
+        // The first block is shown with the title above it.
+        initialScrollIndex={cursorBlockIndex > 0 ? cursorBlockIndex : undefined}
         renderItem={renderBlock}
         // The list holds no control, so a hardware keyboard needs the list itself to take focus.
         tabIndex={0}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: 48 }}
         ListHeaderComponent={
-          <View className="gap-3.5 pb-4 pt-3.5">
+          <View className="gap-3.5 pt-3.5">
             {filmLabel !== null && (
               <Text variant="overline" color="accent">
                 {filmLabel}
@@ -47,12 +62,12 @@ export function ReviewPreview({ draft }: { draft: ReviewDraft }) {
           </View>
         }
         ListEmptyComponent={
-          <Text variant="proseItalic" color="textMuted">
+          <Text variant="proseItalic" color="textMuted" className="pt-4">
             Nothing to preview yet.
           </Text>
         }
         ListFooterComponent={
-          <Text variant="caption" color="textMuted" className="pt-2">
+          <Text variant="caption" color="textMuted" className="pt-6">
             {formatTags(tags)}
           </Text>
         }

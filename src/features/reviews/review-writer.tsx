@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
 
+import { PageFade } from './page-fade';
 import type { ReviewDraft } from './review-draft';
 import { ReviewPreview } from './review-preview';
 import { useBodyEditor } from './use-body-editor';
@@ -20,8 +21,10 @@ function ExitGuard({ draft }: { draft: ReviewDraft }) {
 export function ReviewWriter({ draft }: { draft: ReviewDraft }) {
   const bodyEditor = useBodyEditor(draft);
   const [isPreviewing, setIsPreviewing] = useState(false);
+  const [cursorIndex, setCursorIndex] = useState(0);
 
   function togglePreview() {
+    setCursorIndex(bodyEditor.getCursorIndex());
     Keyboard.dismiss();
     setIsPreviewing(!isPreviewing);
   }
@@ -39,7 +42,9 @@ export function ReviewWriter({ draft }: { draft: ReviewDraft }) {
         >
           <WriterPage draft={draft} bodyEditor={bodyEditor} />
         </View>
-        {isPreviewing && <ReviewPreview draft={draft} />}
+        {isPreviewing && <ReviewPreview draft={draft} cursorIndex={cursorIndex} />}
+        <PageFade edge="top" />
+        <PageFade edge="bottom" />
       </View>
       <WriterToolbar
         draft={draft}

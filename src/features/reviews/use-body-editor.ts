@@ -18,11 +18,13 @@ export type BodyEditor = ReturnType<typeof useBodyEditor>;
 export function useBodyEditor(draft: ReviewDraft) {
   const { showToast } = useOverlay();
   const inputRef = useRef<DocumentInputHandle>(null);
+  const hasEditedRef = useRef(false);
 
   return useMemo(() => {
     const getBody = () => draft.store.getState().body;
 
     function acceptBody(body: string): boolean {
+      hasEditedRef.current = true;
       const isAccepted = draft.setBody(body);
       if (!isAccepted) showToast({ message: LENGTH_LIMIT_MESSAGE, isError: true });
       return isAccepted;
@@ -31,6 +33,13 @@ export function useBodyEditor(draft: ReviewDraft) {
     return {
       inputRef,
       focus: () => inputRef.current?.focus(),
+
+      /** Returns 0 until the user edits the body or moves the cursor from its initial index. */
+      getCursorIndex: () => {
+        const cursorIndex = inputRef.current?.getSelection().start ?? 0;
+        const isUntouched = !hasEditedRef.current && cursorIndex === getBody().length;
+        return isUntouched ? 0 : cursorIndex;
+      },
 
       handleChangeText: (typedText: string) => {
         if (acceptBody(typedText)) return;
