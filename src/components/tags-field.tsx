@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { TRANSITION_DURATION_MS } from '@/constants/tokens';
-import { appendTags, hasTagSeparator, parseTagInput } from '@/domain/tags';
+import { parseTagInput } from '@/domain/tags';
 import { includesName } from '@/domain/text';
 import { useSearch } from '@/hooks/use-search';
 import { mergeClassNames } from '@/lib/class-names';
@@ -13,59 +13,14 @@ import { Icon } from './ui/icon';
 import { Text } from './ui/text';
 import { TextInput, type TextInputHandle } from './ui/text-input';
 import { Touchable } from './ui/touchable';
+import { type TagDraftOptions, useTagDraft } from './use-tag-draft';
 
 const SUGGESTION_MAX_COUNT = 10;
 
-interface TagsFieldProps {
-  tags: string[];
+interface TagsFieldProps extends TagDraftOptions {
   suggestions: string[];
   /** Focuses the input once the enclosing sheet has opened. */
   autoFocus?: boolean;
-  /**
-   * Receives a valid list on every edit, and must update `tags` synchronously. The list includes
-   * the tag that is still being typed, because tapping Save does not blur the input on a phone.
-   */
-  onChange: (tags: string[]) => void;
-  /** Reports whether the input holds text that exceeds a limit, which `onChange` leaves out. */
-  onInvalidChange?: (isInvalid: boolean) => void;
-}
-
-interface TagDraft {
-  text: string;
-  /** The entries of `tags` that come from `text`, and so have no chip yet. */
-  pendingTags: string[];
-  error?: string;
-}
-
-function useTagDraft({ tags, onChange, onInvalidChange }: Omit<TagsFieldProps, 'suggestions'>) {
-  const [draft, setDraft] = useState<TagDraft>({ text: '', pendingTags: [] });
-  const confirmedTags = tags.filter((tag) => !draft.pendingTags.includes(tag));
-
-  function updateTags(nextConfirmedTags: string[], text: string) {
-    const { tags: nextTags, error } = appendTags(nextConfirmedTags, parseTagInput(text));
-    setDraft({ text, pendingTags: nextTags.slice(nextConfirmedTags.length), error });
-    onChange(nextTags);
-    onInvalidChange?.(error !== undefined);
-  }
-
-  /** Turns `names` into chips. Those that exceed a limit stay in the input. */
-  function confirmTags(names: string[]) {
-    const { tags: nextTags, rejectedNames } = appendTags(confirmedTags, names);
-    updateTags(nextTags, rejectedNames.join(', '));
-  }
-
-  function changeText(text: string) {
-    // A list in the input that was already rejected is being corrected, so it waits for return.
-    if (hasTagSeparator(text) && !hasTagSeparator(draft.text)) confirmTags(parseTagInput(text));
-    else updateTags(confirmedTags, text);
-  }
-
-  function removeTag(removedTag: string) {
-    const remainingTags = confirmedTags.filter((tag) => tag !== removedTag);
-    updateTags(remainingTags, draft.text);
-  }
-
-  return { draft, confirmedTags, confirmTags, changeText, removeTag };
 }
 
 function getTagSearchText(tag: string): string {
@@ -92,7 +47,8 @@ function RemovableTag({ tag, onRemove }: { tag: string; onRemove: () => void }) 
 
 /** Edits a list of tags: a comma or the return key adds one, and tapping one removes it. */
 export function TagsField({ suggestions, autoFocus, ...props }: TagsFieldProps) {
-  const { draft, confirmedTags, confirmTags, changeText, removeTag } = useTagDraft(props);
+  const { draft, confirmedTags, confirmTags, confirmText, changeText, removeTag } =
+    useTagDraft(props);
   const [isFocused, setIsFocused] = useState(false);
   const visibleSuggestions = useSearch(
     suggestions,
@@ -130,7 +86,7 @@ export function TagsField({ suggestions, autoFocus, ...props }: TagsFieldProps) 
             placeholder="Add a tag"
             value={draft.text}
             onChangeText={changeText}
-            onSubmitEditing={() => confirmTags(parseTagInput(draft.text))}
+            onSubmitEditing={() => confirmText(draft.text)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             submitBehavior={draft.text === '' ? 'blurAndSubmit' : 'submit'}
