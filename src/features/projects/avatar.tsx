@@ -14,6 +14,7 @@ const AVATAR_COLORS = [
   SOLID_COLORS.indigo,
 ] as const;
 const MAX_AVATAR_COUNT = 4;
+const DEFAULT_SIZE = 28;
 
 interface AvatarProps {
   /** Null or blank shows the placeholder for nobody. */
@@ -22,7 +23,7 @@ interface AvatarProps {
 }
 
 /** Decorative: the text beside it names the collaborator. The colour depends only on `name`. */
-export function Avatar({ name, size = 28 }: AvatarProps) {
+export function Avatar({ name, size = DEFAULT_SIZE }: AvatarProps) {
   const initials = getInitials(name ?? '');
   return (
     <View
@@ -45,18 +46,26 @@ export function Avatar({ name, size = 28 }: AvatarProps) {
   );
 }
 
+interface AvatarRowProps {
+  names: readonly string[];
+  size?: number;
+}
+
 /** A row of avatars. When `names` overflows it, the last position holds the remaining count. */
-export function AvatarRow({ names }: { names: readonly string[] }) {
+export function AvatarRow({ names, size = DEFAULT_SIZE }: AvatarRowProps) {
   const visibleNames =
     names.length > MAX_AVATAR_COUNT ? names.slice(0, MAX_AVATAR_COUNT - 1) : names;
   const remainingCount = names.length - visibleNames.length;
   return (
     <View aria-hidden className="flex-row gap-[3px]">
       {visibleNames.map((name) => (
-        <Avatar key={name} name={name} />
+        <Avatar key={name} name={name} size={size} />
       ))}
       {remainingCount > 0 && (
-        <View className="h-7 min-w-7 items-center justify-center rounded-full bg-surfaceMuted px-1">
+        <View
+          className="items-center justify-center rounded-full bg-surfaceMuted px-1"
+          style={{ height: size, minWidth: size }}
+        >
           <Text variant="badge" maxFontSizeMultiplier={1}>
             +{remainingCount}
           </Text>

@@ -59,7 +59,7 @@ export function ProjectAboutRow({ project }: { project: Project }) {
       </Text>
       <Icon name="forward" size={13} color="onHeaderMuted" />
       <View className="ml-auto pl-2">
-        <AvatarRow names={collaborators} />
+        <AvatarRow names={collaborators} size={22} />
       </View>
     </Touchable>
   );
