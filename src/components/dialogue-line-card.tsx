@@ -7,9 +7,11 @@ import { DIALOGUE_KIND_LABELS, type DialogueKind, type DialogueLine } from '@/do
 import { findMissingLink, listRewrites } from '@/domain/dialogue-links';
 import { formatTags } from '@/domain/tags';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useLongPressMenu } from '@/hooks/use-long-press-menu';
 import type { StackParams } from '@/navigation/routes';
 import { useNotebook } from '@/stores/notebook-context';
 
+import type { MenuOptions } from './overlay/menu-sheet';
 import { Badge, type Tone } from './ui/badge';
 import { TouchableCard } from './ui/card';
 import { Icon } from './ui/icon';
@@ -21,7 +23,6 @@ export const DIALOGUE_KIND_TONES: Record<DialogueKind, Tone> = {
   original: 'success',
 };
 const VISIBLE_TEXT_LINE_COUNT = 6;
-const MENU_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
 
 /** Returns a function that opens the editor of `lineId` on top of the current screen. */
 function useDialogueEditorOpener() {
@@ -81,30 +82,28 @@ interface DialogueLineCardProps {
   line: DialogueLine;
   /** For a card that is listed under its parent. */
   isParentHidden?: boolean;
-  /** Must be a stable function. */
-  onLongPress?: (line: DialogueLine) => void;
+  /** Creates the long-press menu. Must be a stable function. */
+  createMenu?: (line: DialogueLine) => MenuOptions;
 }
 
 /** A line set like a screenplay, with its kind and links. Pressing it opens the editor. */
 export const DialogueLineCard = memo(function DialogueLineCard({
   line,
   isParentHidden = false,
-  onLongPress,
+  createMenu,
 }: DialogueLineCardProps) {
   const openEditor = useDialogueEditorOpener();
   const { sourceLabel, parentLabel, detailsLabel } = useLinkLabels(line);
   const kindLabel = DIALOGUE_KIND_LABELS[line.kind];
   const speech = line.speaker === null ? line.text : `${line.speaker}: ${line.text}`;
-  const showMenu = onLongPress && (() => onLongPress(line));
+  const menuProps = useLongPressMenu(createMenu?.(line));
 
   return (
     <TouchableCard
       aria-label={[speech, kindLabel, sourceLabel, detailsLabel].filter(Boolean).join(', ')}
-      accessibilityActions={showMenu && MENU_ACTIONS}
-      onAccessibilityAction={showMenu}
       className="gap-2.5 p-3.5"
       onPress={() => openEditor(line.id)}
-      onLongPress={showMenu}
+      {...menuProps}
     >
       <View className="flex-row items-center gap-3">
         <Badge label={kindLabel} tone={DIALOGUE_KIND_TONES[line.kind]} />

@@ -46,14 +46,14 @@ export function DialogueList({
   const matchingLines = useSearch(lines, getDialogueSearchText, query);
   const kindOptions = useMemo(() => listKindOptions(matchingLines), [matchingLines]);
   const visibleLines = useMemo(() => filterLinesByKind(matchingLines, kind), [matchingLines, kind]);
-  const showLineMenu = useLineMenu();
+  const createLineMenu = useLineMenu();
   const renderLine = useCallback(
     ({ item }: { item: DialogueLine }) => (
       <View className="pb-3">
-        <DialogueLineCard line={item} onLongPress={showLineMenu} />
+        <DialogueLineCard line={item} createMenu={createLineMenu} />
       </View>
     ),
-    [showLineMenu],
+    [createLineMenu],
   );
 
   return (

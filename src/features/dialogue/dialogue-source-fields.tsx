@@ -1,11 +1,9 @@
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { FilmField } from '@/components/film-picker';
 import { Field } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
 import {
   DIALOGUE_KIND_LABELS,
   DIALOGUE_KINDS,
@@ -27,17 +25,6 @@ const DELETED_LINK_MESSAGES = {
   filmId: 'The film this line came from was deleted. Choose another, or keep the line as it is.',
   parentId: 'The line this one rewrites was deleted. Choose another, or keep the line as it is.',
 };
-
-function DeletedLinkNotice({ message }: { message: string }) {
-  return (
-    <View className="flex-row gap-2.5 rounded-control bg-accentTint p-3.5">
-      <Icon name="alert" size={18} color="accent" />
-      <Text variant="caption" className="flex-1">
-        {message}
-      </Text>
-    </View>
-  );
-}
 
 interface DialogueSourceFieldsProps {
   form: DialogueForm;
@@ -76,7 +63,7 @@ export function DialogueSourceFields({ form, savedLine }: DialogueSourceFieldsPr
         />
       </Field>
       {missingLink && isLinkDeleted && (
-        <DeletedLinkNotice message={DELETED_LINK_MESSAGES[missingLink]} />
+        <Notice tone="accent" message={DELETED_LINK_MESSAGES[missingLink]} />
       )}
       {/* Any kind shows a film that is linked, so that no link is saved unseen. */}
       {(kind === 'excerpt' || filmId !== null) && (

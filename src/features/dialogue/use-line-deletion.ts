@@ -15,20 +15,16 @@ function describeDeletion(rewriteCount: number): string {
 export function useLineDeletion() {
   const readNotebook = useNotebookReader();
   const { deleteDialogueLine } = useActions();
-  const { confirm, reportFailure } = useOverlay();
+  const { confirmDelete } = useOverlay();
 
   return useCallback(
-    async (lineId: string): Promise<boolean> => {
-      const isConfirmed = await confirm({
-        icon: 'delete',
+    (lineId: string) =>
+      confirmDelete({
+        noun: 'line',
         title: 'Delete this line?',
         message: describeDeletion(listRewrites(readNotebook().dialogueLines, lineId).length),
-        confirmLabel: 'Delete line',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return false;
-      return reportFailure(deleteDialogueLine(lineId), 'Couldn’t delete the line. Try again.');
-    },
-    [confirm, deleteDialogueLine, readNotebook, reportFailure],
+        onDelete: () => deleteDialogueLine(lineId),
+      }),
+    [confirmDelete, deleteDialogueLine, readNotebook],
   );
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useOverlay } from '@/components/overlay/use-overlay';
 import { TouchableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,6 +12,7 @@ import type { Project } from '@/domain/project';
 import { matchesTaskFilter, type Task, TASK_STATUS_LABELS, TASK_TYPE_LABELS } from '@/domain/task';
 import { formatDueDate } from '@/domain/task-list';
 import { joinDetails } from '@/domain/text';
+import { useLongPressMenu } from '@/hooks/use-long-press-menu';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { Avatar } from './avatar';
@@ -45,7 +47,9 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
   const dueLabel = formatDueDate(task, today);
   const isOverdue = matchesTaskFilter(task, 'overdue', today);
   const hasNotes = task.notes !== null;
-  const menuItems = handlers.listMenuItems(task);
+  const { showMenu } = useOverlay();
+  const menu = handlers.createMenu(task);
+  const menuProps = useLongPressMenu(menu);
 
   return (
     <View className="pb-2.5">
@@ -59,16 +63,12 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
           TASK_STATUS_LABELS[task.status],
           `${task.progress}%`,
         ])}
-        accessibilityActions={menuItems.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          menuItems.find(({ label }) => label === actionName)?.onPress()
-        }
         className={mergeClassNames(
           'gap-2 rounded-control px-3.5 py-3',
           isHighlighted && 'border-accent',
         )}
         onPress={() => handlers.openEditor(task)}
-        onLongPress={() => handlers.openMenu(task)}
+        {...menuProps}
       >
         <View className="gap-1">
           <View className="flex-row items-center gap-1.5 pr-8">
@@ -112,7 +112,7 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
         size={18}
         color="textMuted"
         className="absolute right-0.5 top-0"
-        onPress={() => handlers.openMenu(task)}
+        onPress={() => showMenu(menu)}
       />
     </View>
   );

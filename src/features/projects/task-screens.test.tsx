@@ -158,11 +158,14 @@ describe('board', () => {
 
   it('opens one share sheet on a double tap', async () => {
     const device = await renderBoardWithTask();
+    const shareFile = jest
+      .spyOn(device.services.fileTransfer, 'shareFile')
+      .mockReturnValue(new Promise(() => {}));
 
     await press('Share summary');
     await press('Share summary');
 
-    expect(device.sharedFiles).toHaveLength(1);
+    expect(shareFile).toHaveBeenCalledTimes(1);
   });
 
   it('shows a message when sharing fails', async () => {

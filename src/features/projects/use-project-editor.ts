@@ -23,7 +23,7 @@ export type ProjectForm = UseFormReturn<ProjectFormValues, unknown, ProjectFormO
 export function useProjectEditor({ navigation, route }: StackScreenProps<'ProjectEditor'>) {
   const readNotebook = useNotebookReader();
   const { saveProject, deleteProject } = useActions();
-  const { confirm, reportFailure } = useOverlay();
+  const { confirmDelete } = useOverlay();
   const [project] = useState(() => findById(readNotebook().projects, route.params?.projectId));
   const form: ProjectForm = useForm({
     resolver: zodResolver(projectFormSchema),
@@ -41,21 +41,15 @@ export function useProjectEditor({ navigation, route }: StackScreenProps<'Projec
 
   async function confirmAndDelete({ id, name }: Project) {
     const { tasks, dialogueLines } = readNotebook();
-    const isConfirmed = await confirm({
-      icon: 'delete',
+    const isDeleted = await confirmDelete({
+      noun: 'project',
       title: `Delete “${name}”?`,
       message: describeProjectDeletion(
         countWhere(tasks, (task) => task.projectId === id),
         countWhere(dialogueLines, (line) => line.projectId === id),
       ),
-      confirmLabel: 'Delete project',
-      isDestructive: true,
+      onDelete: () => deleteProject(id),
     });
-    if (!isConfirmed) return;
-    const isDeleted = await reportFailure(
-      deleteProject(id),
-      'Couldn’t delete the project. Try again.',
-    );
     if (isDeleted) leave(() => navigation.popToTop());
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import type { MenuOptions } from '@/components/overlay/menu-sheet';
 import { useOverlay } from '@/components/overlay/use-overlay';
 import type { IconName } from '@/components/ui/icon-names';
 import type { OptionRowProps } from '@/components/ui/option-row';
@@ -18,16 +19,14 @@ export const TASK_STATUS_ICONS: Record<TaskStatus, IconName> = {
 
 export interface TaskCardHandlers {
   openEditor: (task: Task) => void;
-  openMenu: (task: Task) => void;
-  /** The rows of the menu, which are also the card's accessibility actions. */
-  listMenuItems: (task: Task) => OptionRowProps[];
+  createMenu: (task: Task) => MenuOptions;
 }
 
 /** Returns one stable object for all the cards of a screen. */
 export function useTaskCardHandlers(): TaskCardHandlers {
   const navigation = useNavigation();
   const { moveTask, restoreTaskState } = useActions();
-  const { showMenu, showToast, reportFailure } = useOverlay();
+  const { showToast, reportFailure } = useOverlay();
   const confirmAndDeleteTask = useDeleteTask();
 
   return useMemo(() => {
@@ -60,23 +59,13 @@ export function useTaskCardHandlers(): TaskCardHandlers {
     }
 
     return {
-      listMenuItems,
       openEditor: ({ id, projectId }) =>
         navigation.navigate('TaskEditor', { projectId, taskId: id }),
-      openMenu: (task) =>
-        showMenu({
-          title: task.title,
-          message: joinDetails([TASK_STATUS_LABELS[task.status], `${task.progress}%`]),
-          items: listMenuItems(task),
-        }),
+      createMenu: (task) => ({
+        title: task.title,
+        message: joinDetails([TASK_STATUS_LABELS[task.status], `${task.progress}%`]),
+        items: listMenuItems(task),
+      }),
     };
-  }, [
-    navigation,
-    moveTask,
-    restoreTaskState,
-    confirmAndDeleteTask,
-    showMenu,
-    showToast,
-    reportFailure,
-  ]);
+  }, [navigation, moveTask, restoreTaskState, confirmAndDeleteTask, showToast, reportFailure]);
 }
