@@ -62,6 +62,12 @@ test('empty notebook, validation and long text', async ({ preview, capture }) =>
   await capture('dialogue-parent-picker-empty');
   await preview.getButton('Dismiss').click({ position: { x: 20, y: 20 } });
 
+  await preview.press(/^Project: /);
+  await capture('dialogue-project-picker-empty');
+  await preview.enterText('Search or add a project', 'Night Harbour');
+  await capture('dialogue-project-picker-add');
+  await preview.press(/^Add “Night Harbour”/);
+
   await preview.choose('Excerpt');
   await preview.enterText('Tags', 'a tag that runs on for far too long');
   await preview.press('Save');

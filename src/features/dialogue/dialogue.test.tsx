@@ -125,6 +125,17 @@ describe('the Dialogue pane', () => {
     expect(screen.getAllByText('Edit line', { includeHiddenElements: true })).toHaveLength(1);
   });
 
+  it('offers a menu item as an accessibility action', async () => {
+    await renderDialoguePane();
+
+    fireEvent(screen.getByRole('button', { name: /^Pilot: / }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'Rewrite this line' },
+    });
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: `Parent line: ${excerpt.text}` })).toBeOnTheScreen();
+  });
+
   it('marks a rewrite whose parent is deleted from the long-press menu', async () => {
     await renderDialoguePane();
     fireEvent(screen.getByRole('button', { name: /^Pilot: / }), 'longPress');
@@ -231,6 +242,49 @@ describe('the dialogue editor', () => {
 
       expect(await readStoredLine(device, 'Edited.')).toMatchObject({ id: line.id });
     });
+  });
+});
+
+describe('the project picker', () => {
+  async function searchProjects(query: string) {
+    const device = await renderEditor(original);
+    await press('Project: Choose a project');
+    await enterText('Search or add a project', query);
+    return device;
+  }
+
+  it('links the line to a project that it adds', async () => {
+    const device = await searchProjects(' Neon Orchard ');
+
+    await press(/^Add “Neon Orchard”/);
+    await press('Save');
+
+    const { projects } = await device.readStoredState();
+    const line = await readStoredLine(device, original.text);
+    expect(projects.find(({ id }) => id === line?.projectId)?.name).toBe('Neon Orchard');
+  });
+
+  it('adds one project on a double tap', async () => {
+    const device = await searchProjects('Neon Orchard');
+
+    await pressTwice(/^Add “Neon Orchard”/);
+
+    expect((await device.readStoredState()).projects).toHaveLength(2);
+  });
+
+  it('does not offer to add an existing name', async () => {
+    await searchProjects('the last ferry');
+
+    expect(screen.queryByRole('button', { name: /^Add “/ })).not.toBeOnTheScreen();
+  });
+
+  it('shows a message when the project cannot be added', async () => {
+    const device = await searchProjects('Neon Orchard');
+    device.isDiskFull = true;
+
+    await press(/^Add “Neon Orchard”/);
+
+    expect(screen.getByText('Couldn’t add the project. Try again.')).toBeOnTheScreen();
   });
 });
 
@@ -345,6 +399,18 @@ describe('the tags field', () => {
     await press('Save');
 
     expect((await readStoredLine(device, rewrite.text))?.tags).toEqual(['deadpan']);
+  });
+
+  it.each([
+    ['is too long', 'a'.repeat(31), 1],
+    ['is the 21st', 'night', 20],
+  ])('keeps the typed text on a comma after a tag that %s', async (_, name, tagCount) => {
+    const line = { ...original, tags: Array.from({ length: tagCount }, (_, index) => `t${index}`) };
+    await renderEditor(line, [line]);
+
+    await enterText('Tags', `${name},`);
+
+    expect(screen.getByLabelText('Tags')).toHaveDisplayValue(`${name},`);
   });
 
   it('keeps the editor open while the typed tag is too long', async () => {
