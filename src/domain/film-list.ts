@@ -1,6 +1,6 @@
 import { type DateRange, isInRange } from './dates';
 import type { Film, FilmStatus } from './film';
-import { compareNames, compareStrings } from './text';
+import { normalizeSearchText } from './search';
 
 export interface FilmFilter {
   status: FilmStatus | null;
@@ -21,15 +21,33 @@ export function matchesFilmFilter(film: Film, { status, watchedRange }: FilmFilt
 export const FILM_SORT_ORDERS = ['added', 'title', 'year', 'rating', 'watchedOn'] as const;
 export type FilmSortOrder = (typeof FILM_SORT_ORDERS)[number];
 
-// Descending orders replace null with a value below the valid range, so missing values sort last.
-const FILM_COMPARATORS: Record<FilmSortOrder, (left: Film, right: Film) => number> = {
-  added: (left, right) => compareStrings(right.createdAt, left.createdAt),
-  title: (left, right) => compareNames(left.title, right.title),
-  year: (left, right) => (right.year ?? -1) - (left.year ?? -1),
-  rating: (left, right) => (right.rating ?? -1) - (left.rating ?? -1),
-  watchedOn: (left, right) => compareStrings(right.watchedOn ?? '', left.watchedOn ?? ''),
+/** Enough for any number in a title to sort by value: "9" before "10". */
+const NUMBER_SORT_WIDTH = 12;
+
+/** `Intl.Collator` crosses into native code for each comparison on Hermes; a key is built once. */
+function toTitleSortKey(title: string): string {
+  return normalizeSearchText(title).replace(/\d+/g, (digits) =>
+    digits.padStart(NUMBER_SORT_WIDTH, '0'),
+  );
+}
+
+// Null becomes a value below the valid range, so that missing values are last in descending order.
+const SORT_KEY_GETTERS: Record<FilmSortOrder, (film: Film) => string | number> = {
+  added: (film) => film.createdAt,
+  title: (film) => toTitleSortKey(film.title),
+  year: (film) => film.year ?? -1,
+  rating: (film) => film.rating ?? -1,
+  watchedOn: (film) => film.watchedOn ?? '',
 };
 
+/** Sorts titles in ascending order and everything else in descending order. Ties keep their order. */
 export function sortFilms(films: readonly Film[], sortOrder: FilmSortOrder): Film[] {
-  return [...films].sort(FILM_COMPARATORS[sortOrder]);
+  const getKey = SORT_KEY_GETTERS[sortOrder];
+  const direction = sortOrder === 'title' ? 1 : -1;
+  return films
+    .map((film) => ({ film, key: getKey(film) }))
+    .sort((left, right) =>
+      left.key === right.key ? 0 : left.key < right.key ? -direction : direction,
+    )
+    .map(({ film }) => film);
 }

@@ -81,6 +81,18 @@ describe('applyStatusRules', () => {
 });
 
 describe('sortFilms', () => {
+  it('orders numbers in titles by value', () => {
+    const numberedFilms = ['12 Angry Men', '9 to 5', '2046'].map((title) =>
+      createFilmFixture({ title }),
+    );
+
+    expect(sortFilms(numberedFilms, 'title').map(({ title }) => title)).toEqual([
+      '9 to 5',
+      '12 Angry Men',
+      '2046',
+    ]);
+  });
+
   const films = [
     createFilmFixture({ title: 'Zodiac' }),
     createFilmFixture({ title: 'Éclair', year: 1950, rating: 0, watchedOn: '2026-06-01' }),

@@ -3,6 +3,8 @@ import { useEffect, useRef } from 'react';
 
 /** How far beyond the viewport rows are mounted, in points. */
 const DRAW_DISTANCE = 250;
+/** FlashList lays out its first screenful in passes of this many rows, and defaults to 2. */
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes. Pass the filter and sort state. */
@@ -22,6 +24,7 @@ export function List<Item extends { id: string }>({ scrollResetKey, ...props }: 
       ref={listRef}
       keyExtractor={getItemId}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // Anchoring would keep a record that was just added at the top out of view.

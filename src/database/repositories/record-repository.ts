@@ -1,4 +1,4 @@
-import { desc, eq, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { SqlClient } from '../database';
@@ -26,17 +26,34 @@ export function matchIds(column: SQLiteColumn, ids: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 
+/**
+ * Converts the result of Drizzle's `values()` for `columns` to records. Drizzle's own conversion
+ * inspects the column's class for every field, which dominated the launch of a large notebook.
+ */
+function toRecords<Item>(columns: Record<string, SQLiteColumn>, rows: unknown[][]): Item[] {
+  const fields = Object.entries(columns).map(([key, column], index) => ({ key, column, index }));
+  return rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { key, column, index } of fields) {
+      record[key] = row[index] === null ? null : column.mapFromDriverValue(row[index]);
+    }
+    return record as Item;
+  });
+}
+
 /** Returns the rows of `table`, newest first: all of them, or those with the given `ids`. */
 export async function selectRecords<Table extends RecordTable>(
   client: SqlClient,
   table: Table,
   ids?: readonly string[],
 ): Promise<Table['$inferSelect'][]> {
-  return client
+  const rows = await client
     .select()
     .from<RecordTable>(table)
     .where(ids && matchIds(table.id, ids))
-    .orderBy(desc(table.createdAt), desc(sql`rowid`));
+    .orderBy(desc(table.createdAt), desc(sql`rowid`))
+    .values();
+  return toRecords(getTableColumns(table), rows);
 }
 
 /** Uses ON CONFLICT DO UPDATE, because INSERT OR REPLACE would trigger the delete rules. */

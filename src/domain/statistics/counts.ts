@@ -6,8 +6,10 @@ import type { Material } from '../material';
 import { matchesTaskFilter, type Task, type TaskFilter } from '../task';
 
 export function countFilmsByStatus(films: readonly Film[]): Record<FilmStatus, number> {
-  const countStatus = (status: FilmStatus) =>
-    countWhere(films, (film) => matchesFilmFilter(film, { status, watchedRange: null }));
+  const countStatus = (status: FilmStatus) => {
+    const filter = { status, watchedRange: null };
+    return countWhere(films, (film) => matchesFilmFilter(film, filter));
+  };
   return {
     want: countStatus('want'),
     watched: countStatus('watched'),

@@ -32,7 +32,11 @@ export function useCollection(
   const { filter, updateFilter, clearFilter } = useListFilter(DEFAULT_FILTER, routeFilter);
   const { status, watchedRange, query } = filter;
 
-  const sortedFilms = useMemo(() => sortFilms(films, sortOrder), [films, sortOrder]);
+  // The store already holds films in the order that they were added.
+  const sortedFilms = useMemo(
+    () => (sortOrder === 'added' ? films : sortFilms(films, sortOrder)),
+    [films, sortOrder],
+  );
   const searchedFilms = useSearch(sortedFilms, getFilmTitle, query);
   const visibleFilms = useMemo(
     () => searchedFilms.filter((film) => matchesFilmFilter(film, { status, watchedRange })),
