@@ -1,23 +1,29 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 
 /** How far beyond the viewport rows are mounted, in points. */
-const DRAW_DISTANCE = 250;
+export const DRAW_DISTANCE = 250;
 /** FlashList lays out its first screenful in passes of this many rows, and defaults to 2. */
 const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes. Pass the filter and sort state. */
   scrollResetKey?: unknown;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A recycling list. Rows must derive everything from their item, and hold no state of their own. */
-export function List<Item extends { id: string }>({ scrollResetKey, ...props }: ListProps<Item>) {
-  const listRef = useRef<FlashListRef<Item>>(null);
+export function List<Item extends { id: string }>({
+  listRef: externalRef,
+  scrollResetKey,
+  ...props
+}: ListProps<Item>) {
+  const internalRef = useRef<FlashListRef<Item>>(null);
+  const listRef = externalRef ?? internalRef;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  }, [listRef, scrollResetKey]);
 
   return (
     <FlashList

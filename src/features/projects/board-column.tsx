@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
+import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { TRANSITION_DURATION_MS } from '@/constants/tokens';
@@ -81,11 +82,9 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps) {
       aria-label={`${statusLabel} column`}
       className="flex-1 overflow-hidden rounded-card bg-surfaceMuted"
     >
-      <FlashList
-        ref={listRef}
+      <List
+        listRef={listRef}
         data={tasks}
-        keyExtractor={(task) => task.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 10, paddingBottom: 0 }}
         renderItem={({ item }) => (
           <TaskCard

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewProps, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -21,6 +21,8 @@ export function ColumnPager({ status, onChange, renderColumn }: ColumnPagerProps
   const pageWidth = useWindowDimensions().width - 2 * PAGE_INSET;
   const selectedIndex = TASK_STATUSES.indexOf(status);
   const [initialOffset] = useState({ x: selectedIndex * pageWidth, y: 0 });
+  // False in the first render only, so that the selected column is on screen before the others mount.
+  const areNeighboursMounted = useDeferredValue(true, false);
   // While `isAnimating`, the pages that pass by on the way to `index` are not reported.
   const positionRef = useRef({ index: selectedIndex, isAnimating: false });
 
@@ -70,7 +72,7 @@ export function ColumnPager({ status, onChange, renderColumn }: ColumnPagerProps
           className="h-full"
           style={{ width: pageWidth, paddingHorizontal: COLUMN_GAP / 2 }}
         >
-          {renderColumn(columnStatus)}
+          {(areNeighboursMounted || columnStatus === status) && renderColumn(columnStatus)}
         </View>
       ))}
     </ScrollView>
