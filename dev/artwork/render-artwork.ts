@@ -1,7 +1,7 @@
 // Renders the app icons and the sample notebook's images. Arguments select the files whose path
 // contains one of them: `npm run artwork -- poster harbour`. One poster has a Chinese title, which
 // needs a CJK system font.
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
@@ -9,9 +9,9 @@ import { chromium, type Page } from '@playwright/test';
 import { APP_ICONS } from './app-icons';
 import type { Artwork } from './artwork';
 import { SAMPLE_ARTWORKS } from './sample-artworks';
+import { findChromium } from '../../config/find-chromium';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const JPEG_QUALITIES = [86, 80, 75, 70, 65, 60, 50, 40];
 const JPEG_MAX_BYTES = 90_000;
 
@@ -24,15 +24,6 @@ const FONT_FILES = {
   SansBlack: 'dm-sans/900Black/DMSans_900Black.ttf',
   Typewriter: 'courier-prime/700Bold/CourierPrime_700Bold.ttf',
 };
-
-/** Returns undefined when no executable is found, so that Playwright uses its own download. */
-function findChromiumPath(): string | undefined {
-  const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidatePaths = searchDirectories.flatMap((directory) =>
-    CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
-  );
-  return process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
-}
 
 async function loadFonts(page: Page): Promise<void> {
   const fontFaces = Object.entries(FONT_FILES).map(([family, file]) => {
@@ -68,7 +59,7 @@ async function renderMatchingArtwork(pathFilters: string[]): Promise<void> {
     ({ outputPath }) =>
       pathFilters.length === 0 || pathFilters.some((filter) => outputPath.includes(filter)),
   );
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     await loadFonts(page);

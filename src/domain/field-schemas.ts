@@ -6,8 +6,8 @@ import { formatNumber, hasDuplicateNames, isWithinLength, removeNullCharacters }
 
 export const SHORT_TEXT_MAX_LENGTH = 120;
 export const LONG_TEXT_MAX_LENGTH = 10_000;
-export const TAG_MAX_LENGTH = 30;
-export const TAG_MAX_COUNT = 20;
+const TAG_MAX_LENGTH = 30;
+const TAG_MAX_COUNT = 20;
 
 export function formatLengthMessage(label: string, maxLength: number): string {
   return `The ${label} must be ${formatNumber(maxLength)} characters or fewer.`;

@@ -1,6 +1,6 @@
 const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 

@@ -1,5 +1,5 @@
-export const AUTOSAVE_DELAY_MS = 1_000;
-export const AUTOSAVE_MAX_WAIT_MS = 5_000;
+const AUTOSAVE_DELAY_MS = 1_000;
+const AUTOSAVE_MAX_WAIT_MS = 5_000;
 
 /** `saving` covers the time from an edit until the commit of the latest edit. */
 export type SaveStatus = 'saved' | 'saving' | 'failed';

@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DRAW_DISTANCE } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { findBlockIndex } from '@/domain/markdown-block-search';
 import { type MarkdownBlock, splitMarkdownBlocks } from '@/domain/markdown-blocks';
@@ -38,7 +39,7 @@ export function ReviewPreview({ draft, cursorIndex }: ReviewPreviewProps) {
   );
 
   return (
-    <View className="absolute inset-0 bg-surface">
+    <View role="region" aria-label="Review preview" className="absolute inset-0 bg-surface">
       {/* Not `List`, which starts at the top and does not anchor rows while it measures earlier ones. */}
       <FlashList
         data={blocks}
@@ -48,6 +49,7 @@ export function ReviewPreview({ draft, cursorIndex }: ReviewPreviewProps) {
         renderItem={renderBlock}
         // The list holds no control, so a hardware keyboard needs the list itself to take focus.
         tabIndex={0}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: 48 }}
         ListHeaderComponent={
           <View className="gap-3.5 pt-3.5">
