@@ -108,6 +108,17 @@ describe('Collection', () => {
     expect(screen.getByRole('button', { name: /^Brazil · Want/ })).toBeOnTheScreen();
   });
 
+  it('keeps a chip that shows the new film', async () => {
+    await openCollection();
+    await choose('Watched, 1');
+
+    await press('Add film');
+    await enterText('Title', 'Brazil');
+    await press('Save');
+
+    expect(screen.getByRole('radio', { name: 'Watched, 2' })).toBeChecked();
+  });
+
   it('changes the status through an accessibility action, keeping the rating and date', async () => {
     await openCollection();
 

@@ -10,10 +10,12 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { formatMonthRange } from '@/domain/dates';
-import { FILM_SORT_ORDERS, type FilmSortOrder } from '@/domain/film-list';
+import { FILM_SORT_ORDERS, type FilmSortOrder, matchesFilmFilter } from '@/domain/film-list';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useAddedRecord } from '@/hooks/use-added-record';
 import { useClearFilterWhenEmpty } from '@/hooks/use-clear-filter-when-empty';
 import type { TabScreenProps } from '@/navigation/routes';
+import { useNotebookReader } from '@/stores/notebook-context';
 
 import { FilmList } from './film-list';
 import { NoFilmMatches } from './no-film-matches';
@@ -33,11 +35,19 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
   const { filmCount, visibleFilms, statusOptions, filter, updateFilter, clearFilter } =
     useCollection(route.params, sortOrder);
   useClearFilterWhenEmpty(filmCount === 0, clearFilter);
+  const readNotebook = useNotebookReader();
+  const { startAdding } = useAddedRecord(
+    () => readNotebook().films,
+    (film) => {
+      if (!matchesFilmFilter(film, filter)) clearFilter();
+    },
+  );
 
   function addFilm(title?: string) {
     const status = filmCount > 0 ? filter.status : null;
-    // Any part of the filter could hide the new film, whose status can change in the editor.
-    clearFilter();
+    // A search could hide the new film. The chips stay unless they turn out to hide it too.
+    updateFilter({ query: '' });
+    startAdding();
     navigation.navigate('FilmEditor', { status: status ?? undefined, title });
   }
 

@@ -108,6 +108,22 @@ describe('grid', () => {
     expect(listTileTitles()).toHaveLength(3);
   });
 
+  it('shows a new material that the earlier search and chip would hide', async () => {
+    const device = await openMaterials();
+    device.nextImage = device.createPickedImage();
+    await choose('Uncategorised, 1');
+    await searchMaterials('insert');
+
+    await press('Add material');
+    await press('Choose from library');
+    await enterText('Title', 'Dunes');
+    await press(/^Category/);
+    await choose(/^Costume/);
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: 'Dunes' })).toBeOnTheScreen();
+  });
+
   it('offers Edit on a long press', async () => {
     await openMaterials();
     fireEvent(screen.getByRole('button', { name: 'Still B' }), 'longPress');

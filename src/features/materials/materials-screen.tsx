@@ -2,16 +2,18 @@ import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useImagePicker } from '@/components/image-picking/use-image-picker';
+import { CLOSED_SEARCH } from '@/components/search-toggle';
 import { EmptyState, NoMatchesState } from '@/components/ui/empty-state';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { TextButton } from '@/components/ui/text-button';
 import { SCREEN_MARGIN } from '@/constants/tokens';
-import type { Material } from '@/domain/material';
+import { type Material, matchesMaterialFilter } from '@/domain/material';
+import { useAddedRecord } from '@/hooks/use-added-record';
 import { useClearFilterWhenEmpty } from '@/hooks/use-clear-filter-when-empty';
 import type { TabScreenProps } from '@/navigation/routes';
-import { useNotebook } from '@/stores/notebook-context';
+import { useNotebook, useNotebookReader } from '@/stores/notebook-context';
 
 import { MaterialTile, TILE_PADDING } from './material-tile';
 import { MaterialsHeader } from './materials-header';
@@ -27,7 +29,17 @@ export function MaterialsScreen({ navigation, route }: TabScreenProps<'Materials
   const { categoryId, query } = filter;
   const pickImage = useImagePicker();
   const deleteMaterial = useDeleteMaterial();
-  useClearFilterWhenEmpty(materialCount === 0, clearFilter);
+  const readNotebook = useNotebookReader();
+  const { startAdding, isAdding } = useAddedRecord(
+    () => readNotebook().materials,
+    (material) => {
+      if (!matchesMaterialFilter(material, { categoryId })) clearFilter();
+    },
+  );
+  useClearFilterWhenEmpty(materialCount === 0, () => {
+    // A category opened from Categories stays selected while its first material is added.
+    if (!isAdding()) clearFilter();
+  });
 
   const openViewer = useCallback(
     ({ id }: Material) => {
@@ -44,8 +56,9 @@ export function MaterialsScreen({ navigation, route }: TabScreenProps<'Materials
   async function addMaterial() {
     const imageUri = await pickImage();
     if (imageUri === null) return;
-    // Any part of the filter could hide the new material, whose category can change in the editor.
-    clearFilter();
+    // A search could hide the new material. The chip stays unless it turns out to hide it too.
+    updateFilter(CLOSED_SEARCH);
+    startAdding();
     navigation.navigate('MaterialEditor', { imageUri, categoryId: category?.id });
   }
 
