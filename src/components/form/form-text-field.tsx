@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   type FieldPathByValue,
   type FieldValues,
@@ -21,8 +22,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   isErrorHidden?: boolean;
 }
 
-/** A `TextField` bound to `form`. Give text fields a default of '', so that `isDirty` is exact. */
-export function FormTextField<Values extends FieldValues, Output>({
+function BoundTextField<Values extends FieldValues, Output>({
   form,
   name,
   nextName,
@@ -52,3 +52,9 @@ export function FormTextField<Values extends FieldValues, Output>({
     />
   );
 }
+
+/**
+ * A `TextField` bound to `form`. Give text fields a default of '', so that `isDirty` is exact. It
+ * subscribes to its own field, so it need not render with its editor. `memo` erases generics.
+ */
+export const FormTextField = memo(BoundTextField) as typeof BoundTextField;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/tokens';
@@ -28,12 +28,13 @@ export function FilterChips<Value extends string | null | undefined>({
 }: FilterChipsProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
-  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
-  const selectedCenter = chipCenters[String(value)] ?? 0;
+  const chipCentersRef = useRef(new Map<Value, number>());
 
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-  }, [selectedCenter, width]);
+  const scrollToSelectedChip = useCallback(() => {
+    const center = chipCentersRef.current.get(value) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+  }, [value, width]);
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
 
   return (
     <ScrollView
@@ -44,6 +45,7 @@ export function FilterChips<Value extends string | null | undefined>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
+      onContentSizeChange={scrollToSelectedChip}
       contentContainerStyle={{ gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 }}
     >
       {options.map((option) => (
@@ -54,8 +56,8 @@ export function FilterChips<Value extends string | null | undefined>({
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent: { layout } }) => {
-            const center = layout.x + layout.width / 2;
-            setChipCenters((centers) => ({ ...centers, [String(option.value)]: center }));
+            chipCentersRef.current.set(option.value, layout.x + layout.width / 2);
+            if (option.value === value) scrollToSelectedChip();
           }}
         />
       ))}

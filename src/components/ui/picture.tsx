@@ -8,7 +8,7 @@ import { Icon } from './icon';
 
 export interface PictureProps
   extends
-    Pick<ImageProps, 'allowDownscaling' | 'blurRadius' | 'contentFit' | 'onLoad'>,
+    Pick<ImageProps, 'blurRadius' | 'contentFit' | 'onLoad'>,
     Pick<ViewProps, 'className' | 'style'> {
   uri: string;
   /** Shown when the file is missing or cannot be decoded. */

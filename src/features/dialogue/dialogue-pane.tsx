@@ -15,7 +15,6 @@ export function DialoguePane({ filter, updateFilter }: WritingPaneProps) {
   function addLine() {
     // An empty notebook hides the chips, so a kind that is still selected must not apply.
     const kind = hasLines ? filter.dialogueKind : null;
-    if (!hasLines) updateFilter({ dialogueKind: null });
     navigation.navigate('DialogueEditor', { kind: kind ?? undefined });
   }
 

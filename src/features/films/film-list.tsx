@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { List } from '@/components/ui/list';
 import type { Film } from '@/domain/film';
@@ -12,19 +12,18 @@ interface FilmListProps {
 
 /** At most one row is swiped open, and scrolling closes it. */
 export function FilmList({ films, scrollResetKey }: FilmListProps) {
-  const [swipedFilmId, setSwipedFilmId] = useState<string | null>(null);
+  const closeSwipedRowRef = useRef<(() => void) | null>(null);
+  const handleSwipeStart = useCallback((closeRow: () => void) => {
+    if (closeSwipedRowRef.current !== closeRow) closeSwipedRowRef.current?.();
+    closeSwipedRowRef.current = closeRow;
+  }, []);
+
   return (
     <List
       data={films}
       scrollResetKey={scrollResetKey}
-      onScrollBeginDrag={() => setSwipedFilmId(null)}
-      renderItem={({ item }) => (
-        <SwipeableFilmRow
-          film={item}
-          isSwiped={item.id === swipedFilmId}
-          setSwipedFilmId={setSwipedFilmId}
-        />
-      )}
+      onScrollBeginDrag={() => closeSwipedRowRef.current?.()}
+      renderItem={({ item }) => <SwipeableFilmRow film={item} onSwipeStart={handleSwipeStart} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Dispatch, memo, type SetStateAction, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -69,26 +69,34 @@ function SwipeAction({ label, shortLabel, icon, color, onPress }: RowAction) {
 
 interface SwipeableFilmRowProps {
   film: Film;
-  isSwiped: boolean;
-  setSwipedFilmId: Dispatch<SetStateAction<string | null>>;
+  /** Receives the function that closes this row. Must be stable. */
+  onSwipeStart: (closeRow: () => void) => void;
 }
 
 export const SwipeableFilmRow = memo(function SwipeableFilmRow({
   film,
-  isSwiped,
-  setSwipedFilmId,
+  onSwipeStart,
 }: SwipeableFilmRowProps) {
   const navigation = useNavigation();
   const actions = useRowActions(film);
   const menuProps = useLongPressMenu({ title: film.title, items: actions });
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  // Closes the row once it is no longer the swiped one, which includes being recycled.
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  // Stable callbacks spare the swipeable from rebuilding its gestures each time it is recycled.
+  const closeRow = useCallback(() => setIsSwiped(false), []);
+  const openRow = useCallback(() => {
+    onSwipeStart(closeRow);
+    setIsSwiped(true);
+  }, [onSwipeStart, closeRow]);
+
+  // Slides the row back once it is closed, or recycled for another film.
   useEffect(() => {
     if (!isSwiped) return;
     const swipeable = swipeableRef.current;
     return () => swipeable?.close();
-  }, [isSwiped]);
+  }, [isSwiped, film.id]);
 
   const renderActions = () => (
     <View className="flex-row" style={{ width: ACTION_WIDTH * actions.length }}>
@@ -98,7 +106,7 @@ export const SwipeableFilmRow = memo(function SwipeableFilmRow({
             key={action.label}
             {...action}
             onPress={() => {
-              setSwipedFilmId(null);
+              closeRow();
               action.onPress();
             }}
           />
@@ -112,8 +120,8 @@ export const SwipeableFilmRow = memo(function SwipeableFilmRow({
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwipedFilmId(film.id)}
-      onSwipeableClose={() => setSwipedFilmId((filmId) => (filmId === film.id ? null : filmId))}
+      onSwipeableOpenStartDrag={openRow}
+      onSwipeableClose={closeRow}
     >
       <Touchable
         aria-label={describeFilmRow(film)}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -22,6 +22,12 @@ import { PAGE_MARGIN, TOOLBAR_HEIGHT } from './writer-layout';
 /** Keeps the cursor a line and a half above the toolbar, which sits on the keyboard. */
 const KEYBOARD_CLEARANCE = TOOLBAR_HEIGHT + TEXT_STYLES.prose.lineHeight * 1.5;
 const OUTLINE_CURSOR_INDEX = REVIEW_OUTLINE.indexOf('\n') + 1;
+
+// The offer lies over the empty body, which must still receive the taps beside its chip.
+const styles = StyleSheet.create({
+  offer: { pointerEvents: 'box-none' },
+  offerCaption: { pointerEvents: 'none' },
+});
 
 interface WriterPageProps {
   draft: ReviewDraft;
@@ -81,13 +87,13 @@ function OutlineOffer({ draft, bodyEditor }: WriterPageProps) {
   if (!isBodyEmpty) return null;
   const selection = { start: OUTLINE_CURSOR_INDEX, end: OUTLINE_CURSOR_INDEX };
   return (
-    <View className="absolute top-14 max-w-full items-start gap-1">
+    <View style={styles.offer} className="absolute top-14 max-w-full items-start gap-1">
       <Chip
         icon="review"
         label="Start from an outline"
         onPress={() => bodyEditor.applyEdit(() => ({ text: REVIEW_OUTLINE, selection }))}
       />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.offerCaption}>
         Adds the headings Narrative structure and Colour.
       </Text>
     </View>
