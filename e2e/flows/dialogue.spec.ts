@@ -36,7 +36,7 @@ test('a line is excerpted, rewritten for a project and kept after a restart', as
   await preview.enterText('Line', 'Count the usual passengers.');
   await preview.enterText('Speaker', 'Skipper');
   await preview.press('Project: Choose a project');
-  await preview.enterText('Search projects', 'ferry');
+  await preview.enterText('Search or add a project', 'ferry');
   await preview.choose(/^The Last Ferry/);
   await preview.getInput('Tags').pressSequentially('#routine, night');
   await preview.press('Save');
