@@ -1,8 +1,6 @@
 import type { Preview } from '../support/preview';
 import { test } from '../support/preview-test';
-
-const LONG_TITLE =
-  'The Assassination of a Perfectly Ordinary Tuesday by the Coward Who Kept the Harbour Lights Burning Until the Last Ferry';
+import { LONGEST_TITLE } from '../support/sample-text';
 
 async function openDialoguePane(preview: Preview) {
   await preview.openTab('Writing');
@@ -74,10 +72,10 @@ test('empty notebook, validation and long text', async ({ preview, capture }) =>
   await capture('dialogue-editor-errors');
 
   await preview.press(/^Source film: /);
-  await preview.enterText('Search or add a film', LONG_TITLE);
+  await preview.enterText('Search or add a film', LONGEST_TITLE);
   await preview.press(/^Add “/);
   await preview.enterText('Line', '如果记忆是一个罐头，我希望它永远不会过期。'.repeat(6));
-  await preview.enterText('Speaker', LONG_TITLE);
+  await preview.enterText('Speaker', LONGEST_TITLE);
   await preview.enterText('Tags', '记忆, voice-over, a tag of exactly thirty chars., rain');
   await capture('dialogue-editor-long-text');
   await preview.press('Save');

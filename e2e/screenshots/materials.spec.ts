@@ -8,9 +8,8 @@ import {
   startMaterial,
 } from '../support/materials';
 import { test } from '../support/preview-test';
+import { LONGEST_TITLE, LONGEST_TITLE_PREFIX } from '../support/sample-text';
 
-const LONG_TITLE =
-  'The long walk down the corridor, when the curtains move and she does not, and the whole set seems to be sighing with her';
 const LONG_NOTE =
   'One warm source, low and to the left. The background falls to near black. '.repeat(12);
 
@@ -73,7 +72,7 @@ test('first materials', async ({ page, preview, capture }) => {
   await preview.enterText('Timecode', '00:61:00');
   await preview.press('Save');
   await capture('materials-editor-errors');
-  await preview.enterText('Title', LONG_TITLE);
+  await preview.enterText('Title', LONGEST_TITLE);
   await preview.enterText('Timecode', '2:03');
   await preview.choose('Extreme close-up');
   await preview.enterText('Note', LONG_NOTE);
@@ -97,7 +96,7 @@ test('first materials', async ({ page, preview, capture }) => {
   await preview.restart();
   await preview.openTab('Materials');
   await capture('materials-grid-missing');
-  await preview.press(/^The long walk/);
+  await preview.press(LONGEST_TITLE_PREFIX);
   await capture('materials-viewer-missing');
   await preview.press('Edit material');
   await capture('materials-editor-missing');

@@ -1,7 +1,5 @@
 import { test } from '../support/preview-test';
-
-const LONG_TITLE =
-  'The extraordinarily long and winding account of a ticket collector who missed the last ferry home and walked all night';
+import { LONGEST_TITLE } from '../support/sample-text';
 
 test('projects, board and task list', async ({ preview, capture }) => {
   await preview.launch();
@@ -87,13 +85,13 @@ test('first project, with long and CJK text', async ({ preview, capture }) => {
   await capture('projects-editor-duplicate-collaborator');
   await preview.press('Save');
   await capture('projects-editor-invalid');
-  await preview.enterText('Name', LONG_TITLE);
+  await preview.enterText('Name', LONGEST_TITLE);
   await preview.enterText('Description', '一部关于末班渡轮的短片。'.repeat(6));
   await preview.enterText('New collaborator', '');
   await preview.press('Save');
 
   for (const [title, assignee] of [
-    [LONG_TITLE, /^Maximiliana/],
+    [LONGEST_TITLE, /^Maximiliana/],
     ['重写码头那场戏的对白', '王家卫'],
   ] as const) {
     await preview.press('Add task to To do');

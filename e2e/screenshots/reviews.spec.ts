@@ -1,8 +1,7 @@
 import { expect, test } from '../support/preview-test';
+import { LONGEST_TITLE, LONGEST_TITLE_PREFIX } from '../support/sample-text';
 
 const SAMPLE_REVIEW = /^Rehearsing the goodbye/;
-const LONGEST_TITLE =
-  'What the lighthouse keeper’s daughter saw from the top of the stairs on the night that the last ferry failed to come home';
 const MARKDOWN_SAMPLE = `# 重庆森林的颜色
 
 每天你都有机会和很多人擦身而过，而你或者对他们一无所知。
@@ -80,12 +79,12 @@ test('a first review', async ({ preview, capture }) => {
   await preview.press('Back');
   await capture('writer-leave-invalid-title');
   await preview.press('Keep writing');
-  await preview.enterText('Title', LONGEST_TITLE.slice(0, 120));
+  await preview.enterText('Title', LONGEST_TITLE);
   await preview.press('Back');
-  await preview.getButton(/^What the lighthouse/).waitFor();
+  await preview.getButton(LONGEST_TITLE_PREFIX).waitFor();
   await capture('reviews-long-title');
 
-  await preview.press(/^What the lighthouse/);
+  await preview.press(LONGEST_TITLE_PREFIX);
   await preview.enterText('Review', 'Too long. '.repeat(10_001));
   await capture('writer-body-limit');
 });

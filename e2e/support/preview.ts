@@ -6,6 +6,7 @@ type Name = string | RegExp;
 type TabName = 'Home' | 'Collection' | 'Materials' | 'Writing' | 'Projects';
 type UploadFile = string | { name: string; mimeType: string; buffer: Buffer };
 
+const LAUNCH_TIMEOUT_MS = 90_000;
 const LONG_PRESS_DURATION_MS = 700;
 const SETTLE_DURATION_MS = 300;
 
@@ -21,12 +22,12 @@ export class Preview {
 
   async launch(switches: Partial<Switches> = {}) {
     await this.load(switches);
-    await this.getTab('Home').waitFor({ timeout: 90_000 });
+    await this.getTab('Home').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
   async restart() {
     await this.page.reload();
-    await this.getTab('Home').waitFor({ timeout: 90_000 });
+    await this.getTab('Home').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
   getTab(name: TabName): Locator {
