@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { type EditorState, toggleInlineMarker, toggleLineMarker } from './markdown-format';
+import type { EditorState } from './editor-state';
+import { toggleInlineMarker, toggleLineMarker } from './markdown-format';
 
 /** Reads "|" as a cursor, and "[" and "]" as the ends of a selection. */
 function parseState(notation: string): EditorState {

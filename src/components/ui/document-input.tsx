@@ -2,7 +2,7 @@ import { type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from
 import { TextInput as NativeTextInput } from 'react-native';
 
 import { TEXT_STYLES } from '@/constants/tokens';
-import type { EditorState, TextRange } from '@/domain/markdown-format';
+import type { EditorState, TextRange } from '@/domain/editor-state';
 import { useTextAttributesKey } from '@/hooks/use-text-attributes-key';
 
 import { useColors, useThemeScheme } from './theme-scope';

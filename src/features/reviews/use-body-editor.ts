@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 
 import { useOverlay } from '@/components/overlay/use-overlay';
 import type { DocumentInputHandle } from '@/components/ui/document-input';
-import type { EditorState } from '@/domain/markdown-format';
+import type { EditorState } from '@/domain/editor-state';
 import { REVIEW_BODY_MAX_LENGTH } from '@/domain/review';
 import { formatNumber } from '@/domain/text';
 import { measureUnchangedEnds } from '@/domain/text-change';
