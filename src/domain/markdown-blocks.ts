@@ -11,7 +11,7 @@ const BLOCK_MAX_LINE_COUNT = 30;
 /** In order of preference. */
 const BREAK_SEQUENCES = ['\n', '. ', '。', ' '];
 
-const EMPHASIS_MARKER_MAX_COUNT = 200;
+const MARKER_MAX_COUNT = 200;
 const DEEP_NESTING_PATTERN = /^(?:[ \t]*(?:>|[-*+][ \t]|\d+[.)][ \t])){6}/m;
 
 /** Returns the length of the first block of `paragraph`. */
@@ -40,8 +40,32 @@ export function splitMarkdownBlocks(body: string): MarkdownBlock[] {
   return blocks;
 }
 
-/** Returns whether `source` may nest deeply enough to overflow the recursive Markdown renderer. */
+/**
+ * Returns the index of the last of `blocks` that starts at or before `cursorIndex` in `body`, or 0
+ * when there is none. `blocks` must be the result of splitting `body`.
+ */
+export function findBlockIndex(body: string, blocks: MarkdownBlock[], cursorIndex: number): number {
+  let previousEnd = 0;
+  for (const [index, { source }] of blocks.entries()) {
+    const start = body.indexOf(source, previousEnd);
+    if (start > cursorIndex) return Math.max(0, index - 1);
+    previousEnd = start + source.length;
+  }
+  return Math.max(0, blocks.length - 1);
+}
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+/**
+ * Returns whether `source` may nest deeply enough to overflow the recursive Markdown renderer, or
+ * has so many code spans, each a text element, that it would be slow to mount.
+ */
 export function hasExcessiveMarkup(source: string): boolean {
-  const emphasisMarkerCount = source.match(/[*_~]/g)?.length ?? 0;
-  return emphasisMarkerCount > EMPHASIS_MARKER_MAX_COUNT || DEEP_NESTING_PATTERN.test(source);
+  return (
+    countMatches(source, /[*_~]/g) > MARKER_MAX_COUNT ||
+    countMatches(source, /`/g) > MARKER_MAX_COUNT ||
+    DEEP_NESTING_PATTERN.test(source)
+  );
 }

@@ -13,10 +13,6 @@ import { hasExcessiveMarkup } from '@/domain/markdown-blocks';
 
 import { markdownParser } from './markdown-parser';
 
-/** Each code span is a text element, and hundreds in one block are slow to mount. */
-const SPAN_MARKER_MAX_COUNT = 200;
-const SPAN_MARKER_PATTERN = /`/g;
-
 const CJK_RUN_PATTERN = /([\u2E80-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]+)/;
 
 const HEADING_VARIANTS: Record<string, TextVariant> = {
@@ -152,15 +148,9 @@ const RENDER_RULES: RenderRules = {
 
 const markdownRenderer = new AstRenderer(RENDER_RULES, {});
 
-function hasExcessiveSpans(source: string): boolean {
-  return (source.match(SPAN_MARKER_PATTERN)?.length ?? 0) > SPAN_MARKER_MAX_COUNT;
-}
-
 /** Renders one block of a review's Markdown. */
 export const MarkdownText = memo(function MarkdownText({ source }: { source: string }) {
-  if (hasExcessiveMarkup(source) || hasExcessiveSpans(source)) {
-    return <Text variant="prose">{source}</Text>;
-  }
+  if (hasExcessiveMarkup(source)) return <Text variant="prose">{source}</Text>;
   return (
     <Markdown markdownit={markdownParser} renderer={markdownRenderer}>
       {source}

@@ -5,8 +5,7 @@ import { useStore } from 'zustand';
 
 import { DRAW_DISTANCE } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
-import { findBlockIndex } from '@/domain/markdown-block-search';
-import { type MarkdownBlock, splitMarkdownBlocks } from '@/domain/markdown-blocks';
+import { findBlockIndex, type MarkdownBlock, splitMarkdownBlocks } from '@/domain/markdown-blocks';
 import { normalizeReviewTitle, UNTITLED_REVIEW_TITLE } from '@/domain/review';
 import { formatTags } from '@/domain/tags';
 
