@@ -1,12 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { parseTagInput } from '@/domain/tags';
 import { includesName } from '@/domain/text';
 import { useSearch } from '@/hooks/use-search';
 import { mergeClassNames } from '@/lib/class-names';
 
+import { useSheetAutoFocus } from './overlay/use-sheet-auto-focus';
 import { Chip } from './ui/chip';
 import { Field } from './ui/field';
 import { Icon } from './ui/icon';
@@ -46,7 +46,7 @@ function RemovableTag({ tag, onRemove }: { tag: string; onRemove: () => void }) 
 }
 
 /** Edits a list of tags: a comma or the return key adds one, and tapping one removes it. */
-export function TagsField({ suggestions, autoFocus, ...props }: TagsFieldProps) {
+export function TagsField({ suggestions, autoFocus = false, ...props }: TagsFieldProps) {
   const { draft, confirmedTags, confirmTags, confirmText, changeText, removeTag } =
     useTagDraft(props);
   const [isFocused, setIsFocused] = useState(false);
@@ -59,13 +59,8 @@ export function TagsField({ suggestions, autoFocus, ...props }: TagsFieldProps) 
     .filter((tag) => !includesName(confirmedTags, tag))
     .slice(0, SUGGESTION_MAX_COUNT);
 
-  // A sheet dismisses the keyboard as it opens, which would undo the input's own `autoFocus`.
   const inputRef = useRef<TextInputHandle>(null);
-  useEffect(() => {
-    if (!autoFocus) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), TRANSITION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [autoFocus]);
+  useSheetAutoFocus(() => inputRef.current?.focus(), autoFocus);
 
   return (
     <View className="gap-1">

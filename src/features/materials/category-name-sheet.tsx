@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/form/form-text-field';
 import { SheetBody } from '@/components/overlay/sheet-body';
+import { useSheetAutoFocus } from '@/components/overlay/use-sheet-auto-focus';
 import { Button } from '@/components/ui/button';
-import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { type Category, createCategoryNameSchema } from '@/domain/category';
 import { useNotebook } from '@/stores/notebook-context';
 
@@ -28,11 +27,7 @@ export function CategoryNameSheet({ category, close }: CategoryNameSheetProps) {
   const saveCategory = useSaveCategory(categoryId, () => close());
   const submitName = () => void form.handleSubmit(({ name }) => saveCategory(name))();
 
-  // A sheet dismisses the keyboard as it opens, which would undo `autoFocus`.
-  useEffect(() => {
-    const timer = setTimeout(() => form.setFocus('name'), TRANSITION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [form]);
+  useSheetAutoFocus(() => form.setFocus('name'));
 
   return (
     <SheetBody title={category ? 'Rename category' : 'New category'}>

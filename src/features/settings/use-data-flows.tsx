@@ -1,19 +1,18 @@
-import { useRef } from 'react';
-
 import { useOverlay } from '@/components/overlay/use-overlay';
+import { useSingleFlight } from '@/hooks/use-single-flight';
 
 import { type ClearAllChoice, ExportFirstSheet, TypedConfirmationSheet } from './clear-all-sheets';
 import { useExportFlow } from './use-export-flow';
 import { useImportFlow } from './use-import-flow';
 import { useTabReset } from './use-tab-reset';
 
-/** Starts the flows of Settings, one at a time, so that a double tap cannot start two. */
+/** Starts export, import and Clear all, one at a time, so that a double tap cannot start two. */
 export function useDataFlows() {
   const { openSheet, showToast } = useOverlay();
   const runExportFlow = useExportFlow();
   const runImportFlow = useImportFlow();
   const resetTabs = useTabReset();
-  const isRunningRef = useRef(false);
+  const runSingleFlight = useSingleFlight();
 
   function handleCleared(isFullyErased: boolean) {
     resetTabs();
@@ -33,17 +32,9 @@ export function useDataFlows() {
     }
   }
 
-  function startFlow(runFlow: () => Promise<unknown>) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    void runFlow().finally(() => {
-      isRunningRef.current = false;
-    });
-  }
-
   return {
-    startExport: () => startFlow(runExportFlow),
-    startImport: () => startFlow(runImportFlow),
-    startClearAll: () => startFlow(runClearAllFlow),
+    startExport: () => void runSingleFlight(runExportFlow),
+    startImport: () => void runSingleFlight(runImportFlow),
+    startClearAll: () => void runSingleFlight(runClearAllFlow),
   };
 }
