@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { createRef, useState } from 'react';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 
@@ -98,8 +98,9 @@ describe('a remounted TextInput', () => {
   });
 });
 
-test('FieldError announces its message', () => {
-  render(<FieldError message="Enter a title." />);
+test('FieldError announces its message', async () => {
+  // Asynchronous, because the Android icon updates its state once its font has loaded.
+  await renderAsync(<FieldError message="Enter a title." />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a title.');
 });
