@@ -24,12 +24,12 @@ function subscribeToClock(onChange: () => void) {
 
 interface ReviewCardProps {
   review: ReviewSummary;
-  /** The linked film. The list resolves it, so that no card searches the collection. */
+  /** The linked film. */
   film?: Film;
   /** Shows only the title and one line of details. */
   isCompact?: boolean;
-  /** Must be a stable function. */
-  buildMenu?: (review: ReviewSummary) => MenuOptions;
+  /** Creates the long-press menu. Must be a stable function. */
+  createMenu?: (review: ReviewSummary) => MenuOptions;
 }
 
 /** A review in a list. Pressing it opens the writer. */
@@ -37,7 +37,7 @@ export const ReviewCard = memo(function ReviewCard({
   review,
   film,
   isCompact = false,
-  buildMenu,
+  createMenu,
 }: ReviewCardProps) {
   const navigation = useNavigation();
   const lastEdited = useSyncExternalStore(subscribeToClock, () =>
@@ -47,7 +47,7 @@ export const ReviewCard = memo(function ReviewCard({
   const details = joinDetails([formatCount(review.wordCount, 'word'), lastEdited]);
   const label = [review.title, film?.title, statusLabel, details].filter(Boolean).join(', ');
   const openWriter = () => navigation.navigate('ReviewWriter', { reviewId: review.id });
-  const menuProps = useLongPressMenu(buildMenu?.(review));
+  const menuProps = useLongPressMenu(createMenu?.(review));
 
   if (isCompact) {
     return (

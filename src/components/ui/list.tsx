@@ -12,7 +12,7 @@ interface ListProps<Item> extends FlashListProps<Item> {
   listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
-/** A recycling list. Rows must derive everything from their item, and hold no state of their own. */
+/** A recycling list. A row is reused for other items, so any state in it must reset with its item. */
 export function List<Item extends { id: string }>({
   listRef: externalRef,
   scrollResetKey,

@@ -28,7 +28,7 @@ export function matchIds(column: SQLiteColumn, ids: readonly string[]): SQL {
 
 /**
  * Converts the result of Drizzle's `values()` for `columns` to records. Drizzle's own conversion
- * inspects the column's class for every field, which dominated the launch of a large notebook.
+ * inspects the column's class for every field, which is too slow for a large notebook.
  */
 function toRecords<Item>(columns: Record<string, SQLiteColumn>, rows: unknown[][]): Item[] {
   const fields = Object.entries(columns).map(([key, column], index) => ({ key, column, index }));

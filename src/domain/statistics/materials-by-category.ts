@@ -23,7 +23,7 @@ export interface MaterialsByCategory {
 }
 
 /** Splits `total` into integers in proportion to `counts`, by the largest remainder method. */
-function apportion(total: number, counts: readonly number[]): number[] {
+function apportionTotal(total: number, counts: readonly number[]): number[] {
   const countSum = sumValues(counts);
   if (countSum === 0) return counts.map(() => 0);
   const floors = counts.map((count) => Math.floor((count * total) / countSum));
@@ -62,7 +62,7 @@ export function calculateMaterialsByCategory(
   const groupedCount = sumValues(memberCounts);
   const uncategorisedCount = countMaterials(null);
 
-  const percentages = apportion(100, [
+  const percentages = apportionTotal(100, [
     ...largest.map(({ count }) => count),
     groupedCount,
     uncategorisedCount,
@@ -79,7 +79,7 @@ export function calculateMaterialsByCategory(
         : {
             count: groupedCount,
             percentage: groupedPercentage,
-            members: attachPercentages(members, apportion(groupedPercentage, memberCounts)),
+            members: attachPercentages(members, apportionTotal(groupedPercentage, memberCounts)),
           },
     uncategorised:
       uncategorisedCount === 0

@@ -84,7 +84,7 @@ export function CountCard({
         {links.map(({ label, isUrgent, onPress: onLinkPress }, index) => (
           <TextButton
             key={label}
-            // A separate separator would sit off centre after a label narrower than its target.
+            // A dot in its own element would sit off centre after a label narrower than its target.
             label={index < links.length - 1 ? `${label} ·` : label}
             aria-label={`${title}: ${label}`}
             variant={isUrgent ? 'label' : 'caption'}

@@ -26,7 +26,7 @@ function listVisibleTitles(): string[] {
   return reviews.map(({ title }) => title).filter((title) => screen.queryByText(title));
 }
 
-async function search(query: string) {
+async function searchReviews(query: string) {
   await press('Search');
   await enterText('Search by title, film or tag', query);
 }
@@ -74,14 +74,14 @@ it.each([
 ])('searches by %s', async (_field, query, expectedTitle) => {
   await openReviews();
 
-  await search(query);
+  await searchReviews(query);
 
   expect(listVisibleTitles()).toEqual([expectedTitle]);
 });
 
 it('clears a search that matches nothing', async () => {
   await openReviews();
-  await search('zeppelin');
+  await searchReviews('zeppelin');
 
   await press('Clear filters');
 
@@ -127,7 +127,7 @@ it('deletes a review after confirmation', async () => {
 it('shows a new review that the earlier search and chip would hide', async () => {
   await openReviews();
   await choose('Finished, 1');
-  await search('sodium');
+  await searchReviews('sodium');
 
   await press('New review');
   await enterText('Title', 'Blue');
@@ -138,7 +138,7 @@ it('shows a new review that the earlier search and chip would hide', async () =>
 
 it('closes the search when Home replaces the filter', async () => {
   await openReviews();
-  await search('sodium');
+  await searchReviews('sodium');
   await openTab('Home');
 
   await press('Reviews: 2');

@@ -17,7 +17,7 @@ const WORD_TOTAL_MIN_WIDTH = 360;
 
 export function ReviewsPane({ filter, updateFilter }: WritingPaneProps) {
   const navigation = useNavigation();
-  const buildMenu = useReviewMenu();
+  const createMenu = useReviewMenu();
   const { reviewStatus, query } = filter;
   const { visibleReviews, statusOptions, getFilm, reviewCount, wordCount } = useReviewList(
     reviewStatus,
@@ -67,7 +67,7 @@ export function ReviewsPane({ filter, updateFilter }: WritingPaneProps) {
               contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 }}
               renderItem={({ item }) => (
                 <View style={{ paddingBottom: CARD_GAP }}>
-                  <ReviewCard review={item} film={getFilm(item)} buildMenu={buildMenu} />
+                  <ReviewCard review={item} film={getFilm(item)} createMenu={createMenu} />
                 </View>
               )}
             />

@@ -7,7 +7,7 @@ import { useActions } from '@/stores/notebook-context';
 
 import { useReviewCommands } from './use-review-commands';
 
-/** Returns a stable function that builds the long-press menu of a review in a list. */
+/** Returns a stable function that creates the long-press menu of a review in a list. */
 export function useReviewMenu() {
   const { loadReviewBody, saveReview, deleteReview } = useActions();
   const { reportFailure } = useOverlay();
