@@ -38,6 +38,7 @@ test('film detail', async ({ preview, capture }) => {
   await preview.press(/Change rating$/);
   await capture('film-detail-rating');
   await preview.press('Save rating');
+  await preview.getButton('Edit film').waitFor();
   await preview.scrollBy(2000);
   await capture('film-detail-end');
   await preview.press('Edit film');

@@ -1,3 +1,4 @@
+import { addCategory, SAMPLE_POSTER_PATH, startMaterial } from '../support/materials';
 import { test } from '../support/preview-test';
 
 test('sample notebook', async ({ preview, capture }) => {
@@ -18,7 +19,7 @@ test('empty notebook', async ({ preview, capture }) => {
   await capture('home-empty-end');
 });
 
-test('one film', async ({ preview, capture }) => {
+test('one film and one category', async ({ preview, capture }) => {
   await preview.launch({ notebook: 'empty' });
   await preview.press('Start by adding a film');
   await preview.enterText('Title', 'Night Harbour');
@@ -28,6 +29,18 @@ test('one film', async ({ preview, capture }) => {
   await capture('home-one-film');
   await preview.choose(/: 0 films$/);
   await capture('home-month-without-films');
+  await preview.openTab('Materials');
+  await preview.press('Categories');
+  await addCategory(preview, 'Lighting');
+  await preview.press('Back');
+  await startMaterial(preview, SAMPLE_POSTER_PATH);
+  await preview.enterText('Title', 'The red shoes');
+  await preview.press(/^Category:/);
+  await preview.choose(/^Lighting/);
+  await preview.press('Save');
+  await preview.openTab('Home');
+  await preview.scrollTo(preview.getButton('Lighting: 1 material, 100%'));
+  await capture('home-one-category');
 });
 
 test('five-digit counts and 30 categories', async ({ preview, capture }) => {

@@ -68,7 +68,7 @@ export function TagsField({ suggestions, autoFocus = false, ...props }: TagsFiel
         <View
           className={mergeClassNames(
             'flex-row flex-wrap items-center gap-x-1.5 rounded-control border border-border bg-surface px-2 py-px',
-            isFocused && 'border-accent',
+            isFocused && 'border-primary',
             draft.error !== undefined && 'border-danger',
           )}
         >

@@ -28,7 +28,7 @@ export function TextField({
         className={mergeClassNames(
           'min-h-12 rounded-control border border-border bg-surface px-3.5 py-3',
           props.multiline && 'min-h-28',
-          isFocused && 'border-accent',
+          isFocused && 'border-primary',
           isInvalid && 'border-danger',
         )}
         onFocus={(event) => {

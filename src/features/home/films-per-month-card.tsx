@@ -31,15 +31,20 @@ function PeriodTotal({ range, filmCount, yearOnYearChange }: FilmsPerMonth) {
   return (
     <Touchable
       aria-label={comparison ? `${summary}. ${comparison}` : summary}
-      className="mt-1 min-h-11 flex-row items-end gap-2"
+      className="mt-2 min-h-11 flex-row items-center gap-2.5"
       onPress={() => openTab('Collection', { watchedRange: range })}
     >
       <Text variant="figure" color="accent">
         {formatNumber(filmCount)}
       </Text>
-      <Text variant="caption" color="textMuted" className="flex-1 pb-1">
-        {comparison ?? `${filmCount === 1 ? 'film' : 'films'} in these twelve months`}
-      </Text>
+      <View className="flex-1">
+        <Text variant="label">{filmCount === 1 ? 'film' : 'films'} in twelve months</Text>
+        {comparison !== null && (
+          <Text variant="caption" color="textMuted">
+            {comparison}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }

@@ -12,6 +12,8 @@ import { formatCount } from '@/domain/text';
 
 const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
+/** Keeps a month with one film from drawing a full-height bar. */
+const MIN_AXIS_MAXIMUM = 4;
 const BAR_GAP = 7;
 /** The card's padding and border on one side. */
 const CARD_INSET = 17;
@@ -37,11 +39,11 @@ function getMonthInitial(month: LocalMonth): string {
 /** Abbreviates from 1,000, because a label has room for three characters. */
 function formatBarValue(count: number): string {
   if (count === 0) return '';
-  return count < 1_000 ? String(count) : `${Math.round(count / 1_000)}k`;
+  if (count < 1_000) return String(count);
+  return `${Math.round(count / 1_000)}k`;
 }
 
 interface MonthChartProps {
-  /** At least one bucket must have films. */
   buckets: readonly MonthBucket[];
   selectedMonth: LocalMonth;
   onSelect: (month: LocalMonth) => void;
@@ -52,7 +54,7 @@ export function MonthChart({ buckets, selectedMonth, onSelect }: MonthChartProps
   const colors = useColors();
   const width = useWindowDimensions().width - 2 * (SCREEN_MARGIN + CARD_INSET);
   const counts = buckets.map(({ films }) => films.length);
-  const maxCount = Math.max(...counts);
+  const maxCount = Math.max(MIN_AXIS_MAXIMUM, ...counts);
 
   function getBarColor({ month, films }: MonthBucket): string {
     if (month === selectedMonth) return colors.accent;
