@@ -62,7 +62,7 @@ test('acceptance 12: Export, Clear all, then Import restores every field and ima
     await preview.press('Clear all data');
     await preview.press('Continue to clear');
     await preview.enterText('Type DELETE to confirm', 'DELETE');
-    await preview.press('Erase everything');
+    await preview.press('Clear everything');
     await expect(preview.getText('All data cleared.')).toBeVisible();
     await expect(page.getByRole('group', { name: '0 entries', exact: true })).toBeVisible();
     expect(await readImageDigests(page, 'dev-sample')).toEqual([]);

@@ -79,7 +79,7 @@ test('first materials', async ({ page, preview, capture }) => {
   await preview.press(/^Category:/);
   await preview.enterText('Search or create a category', 'Lighting');
   await capture('materials-category-create');
-  await preview.press('Create “Lighting”');
+  await preview.press('Add “Lighting”');
   await preview.press('Save');
 
   await addMaterial(preview, '重庆森林的霓虹与雨', await createPanoramaImage(page));

@@ -100,7 +100,7 @@ test('import and clear all', async ({ page, preview, capture }) => {
   await capture('settings-clear-untyped');
   await preview.enterText('Type DELETE to confirm', 'DELETE');
   await capture('settings-clear-typed');
-  await preview.press('Erase everything');
+  await preview.press('Clear everything');
   await preview.getText('All data cleared.').waitFor();
   await preview.scrollBy(-1_000);
   await capture('settings-empty');

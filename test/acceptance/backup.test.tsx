@@ -34,7 +34,7 @@ it('acceptance 12: Export, Clear all, then Import restores every field and image
   await press('Clear all data');
   await press('Continue to clear');
   await enterText('Type DELETE to confirm', 'DELETE');
-  await press('Erase everything');
+  await press('Clear everything');
   await screen.findByText('All data cleared.');
   expect(screen.getByLabelText('0 entries')).toBeOnTheScreen();
   expect(device.fileStorage.files.size).toBe(0);

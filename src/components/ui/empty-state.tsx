@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { PALETTES } from '@/constants/tokens';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { Button } from './button';
@@ -12,20 +13,18 @@ import { createPerforationPath } from './perforations';
 import { Text } from './text';
 import { useColors, useThemeScheme } from './theme-scope';
 
-/** Below this height, the usual top margin would push the button out of view. */
-const SHORT_SCREEN_HEIGHT = 640;
 const STRIP_HOLES = createPerforationPath(8, 6, 10, 20.3) + createPerforationPath(8, 76, 10, 20.3);
 
 /** Three frames of film, with `icon` in the exposed one. */
-function FilmStripArt({ icon }: { icon: IconName }) {
+function FilmStripArt({ icon, isSmall }: { icon: IconName; isSmall: boolean }) {
   const colors = useColors();
   const isDark = useThemeScheme() === 'dark';
   const frameColor = isDark ? colors.surface : PALETTES.light.headerRaised;
   return (
     <View
       aria-hidden
-      className="mb-5 items-center justify-center"
-      style={{ transform: [{ rotate: '-4deg' }] }}
+      className={mergeClassNames('items-center justify-center', !isSmall && 'mb-5')}
+      style={{ transform: [{ rotate: '-4deg' }, { scale: isSmall ? 0.66 : 1 }] }}
     >
       <Svg width={210} height={90}>
         <Rect width={210} height={90} rx={6} fill={isDark ? colors.perforation : colors.header} />
@@ -51,16 +50,16 @@ interface EmptyStateProps {
 
 /** Fills the space of a list that has nothing to show, or of a screen that failed. */
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isSmallScreen = useIsSmallScreen();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={mergeClassNames(
         'items-center gap-1.5 px-8 pb-8',
-        isShortScreen ? 'pt-3' : 'pt-12',
+        isSmallScreen ? 'pt-1' : 'pt-12',
       )}
     >
-      <FilmStripArt icon={icon} />
+      <FilmStripArt icon={icon} isSmall={isSmallScreen} />
       <Text role="heading" variant="heading" className="text-center">
         {title}
       </Text>

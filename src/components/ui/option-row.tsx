@@ -37,7 +37,12 @@ export function OptionRow({
       className="min-h-[52px] flex-row items-center gap-3.5 py-1.5"
       onPress={onPress}
     >
-      {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textMuted'} />)}
+      {leading ??
+        (icon && (
+          <View className="w-8 items-center">
+            <Icon name={icon} color={isDestructive ? 'danger' : 'textMuted'} />
+          </View>
+        ))}
       <View className="flex-1">
         <Text
           variant={isSelected ? 'button' : 'input'}

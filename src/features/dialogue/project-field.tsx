@@ -51,7 +51,7 @@ function AddProjectRow({ name, onAdd }: AddProjectRowProps) {
       <OptionRow
         icon="add"
         label={`Add “${fields.name}”`}
-        detail="To your projects, straight away"
+        detail="Creates a new project"
         onPress={() => void runSingleFlight(addProject)}
       />
       {/* A screen reader cannot reach a toast while the modal sheet is open. */}

@@ -85,7 +85,7 @@ export function CollectionScreen({ navigation, route }: TabScreenProps<'Collecti
       <ScreenHeader
         overline={joinDetails([
           formatCount(filmCount, 'film'),
-          sortOrder !== 'added' && SORT_LABELS[sortOrder],
+          sortOrder !== 'added' && `by ${SORT_LABELS[sortOrder]}`,
         ])}
         title="Collection"
         actions={

@@ -15,6 +15,7 @@ import { FLOATING_SHADOW } from '@/constants/tokens';
 import { formatDate } from '@/domain/dates';
 import type { Film } from '@/domain/film';
 import { joinDetails } from '@/domain/text';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 
 import { describeRating, Rating } from './rating';
 
@@ -25,9 +26,10 @@ const POSTER_BLUR_RADIUS = 40;
 const LARGE_TITLE_MAX_LENGTH = 20;
 const MEDIUM_TITLE_MAX_LENGTH = 48;
 
-function getTitleVariant(title: string) {
-  if (title.length <= LARGE_TITLE_MAX_LENGTH) return 'title';
-  return title.length <= MEDIUM_TITLE_MAX_LENGTH ? 'headline' : 'heading';
+function getTitleVariant(title: string, isSmallScreen: boolean) {
+  if (title.length <= LARGE_TITLE_MAX_LENGTH) return isSmallScreen ? 'headline' : 'title';
+  if (title.length <= MEDIUM_TITLE_MAX_LENGTH) return isSmallScreen ? 'heading' : 'headline';
+  return isSmallScreen ? 'subheading' : 'heading';
 }
 
 interface FilmHeroProps {
@@ -45,8 +47,13 @@ function Backdrop({ film, backdropFileName }: Omit<FilmHeroProps, 'onRate'>) {
   return (
     <View className="absolute inset-x-0 top-0" style={{ height, backgroundColor: palette.ground }}>
       {fileName === null ? (
-        <View aria-hidden className="flex-1 items-end opacity-40">
-          <Svg width={height * 1.28} height={height} viewBox="0 0 100 78">
+        <View aria-hidden className="flex-1 opacity-40">
+          <Svg
+            width="100%"
+            height={height}
+            viewBox="0 0 100 78"
+            preserveAspectRatio="xMidYMid slice"
+          >
             {getPosterMotif(film.title)(palette)}
           </Svg>
         </View>
@@ -70,6 +77,7 @@ function Backdrop({ film, backdropFileName }: Omit<FilmHeroProps, 'onRate'>) {
 
 export function FilmHero({ film, backdropFileName, onRate }: FilmHeroProps) {
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const overline = joinDetails([film.year, film.genre]);
   return (
     <View className="bg-header">
@@ -79,7 +87,7 @@ export function FilmHero({ film, backdropFileName, onRate }: FilmHeroProps) {
         style={{ paddingTop: insets.top + POSTER_TOP }}
       >
         <View className="rounded-badge" style={{ boxShadow: FLOATING_SHADOW }}>
-          <Poster film={film} width={100} />
+          <Poster film={film} width={isSmallScreen ? 84 : 100} />
         </View>
         <View className="flex-1 gap-0.5 pt-8">
           {overline !== '' && (
@@ -87,7 +95,11 @@ export function FilmHero({ film, backdropFileName, onRate }: FilmHeroProps) {
               {overline}
             </Text>
           )}
-          <Text role="heading" variant={getTitleVariant(film.title)} color="onHeader">
+          <Text
+            role="heading"
+            variant={getTitleVariant(film.title, isSmallScreen)}
+            color="onHeader"
+          >
             {film.title}
           </Text>
           {film.director !== null && <Text color="onHeaderMuted">{film.director}</Text>}

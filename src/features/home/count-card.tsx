@@ -54,10 +54,9 @@ export function CountCard({
       >
         <View className="flex-row items-center gap-1.5">
           <Icon name={icon} size={17} color="textMuted" />
-          <Text variant="label" color="textMuted" className={isFullWidth ? undefined : 'flex-1'}>
+          <Text variant="label" color="textMuted" className="shrink pr-5">
             {title}
           </Text>
-          <Icon name="forward" size={16} color="textMuted" />
         </View>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
           <Text variant="title">{figure}</Text>
@@ -93,6 +92,9 @@ export function CountCard({
             onPress={onLinkPress}
           />
         ))}
+      </View>
+      <View className="absolute right-3.5 top-3.5" style={{ pointerEvents: 'none' }}>
+        <Icon name="forward" size={16} color="textMuted" />
       </View>
     </Card>
   );

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { POSTER_PALETTES } from '@/constants/poster-palettes';
 import { RAISED_SHADOW } from '@/constants/tokens';
 import { useDataFlows } from '@/features/settings/use-data-flows';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 
 /** Back to front. The indexes select from `POSTER_PALETTES` and `POSTER_MOTIFS`. */
 const FANNED_POSTERS = [
@@ -18,31 +19,38 @@ const FANNED_POSTERS = [
   { title: 'Your first film', paletteIndex: 6, motifIndex: 5, width: 72, offset: 0, degrees: 0 },
 ];
 
+function FannedPosters() {
+  return (
+    <View aria-hidden className="mb-2 h-28 items-center justify-end">
+      {FANNED_POSTERS.map(({ title, paletteIndex, motifIndex, width, offset, degrees }) => (
+        <View
+          key={offset}
+          className="absolute bottom-1 overflow-hidden rounded-image"
+          style={{
+            boxShadow: RAISED_SHADOW,
+            transform: [{ translateX: offset }, { rotate: `${degrees}deg` }],
+          }}
+        >
+          <PlaceholderPoster
+            title={title}
+            year={null}
+            width={width}
+            palette={POSTER_PALETTES[paletteIndex]}
+            motif={POSTER_MOTIFS[motifIndex]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function WelcomeCard() {
+  const isSmallScreen = useIsSmallScreen();
   const navigation = useNavigation();
   const { startImport } = useDataFlows();
   return (
     <Card className="gap-1.5 p-5">
-      <View aria-hidden className="mb-2 h-28 items-center justify-end">
-        {FANNED_POSTERS.map(({ title, paletteIndex, motifIndex, width, offset, degrees }) => (
-          <View
-            key={offset}
-            className="absolute bottom-1 overflow-hidden rounded-image"
-            style={{
-              boxShadow: RAISED_SHADOW,
-              transform: [{ translateX: offset }, { rotate: `${degrees}deg` }],
-            }}
-          >
-            <PlaceholderPoster
-              title={title}
-              year={null}
-              width={width}
-              palette={POSTER_PALETTES[paletteIndex]}
-              motif={POSTER_MOTIFS[motifIndex]}
-            />
-          </View>
-        ))}
-      </View>
+      {!isSmallScreen && <FannedPosters />}
       <Text role="heading" variant="heading" className="-mx-2 text-center">
         Keep what a film leaves with you
       </Text>

@@ -40,7 +40,7 @@ function CreateCategoryRow({ name, onCreate }: CreateCategoryRowProps) {
   return (
     <OptionRow
       icon="add"
-      label={`Create “${result.data}”`}
+      label={`Add “${result.data}”`}
       onPress={() => void saveCategory(result.data)}
     />
   );

@@ -131,7 +131,7 @@ describe('a new material', () => {
 
     await press(/^Category:/);
     await enterText('Search or create a category', 'Colour');
-    await press('Create “Colour”');
+    await press('Add “Colour”');
     await press('Save');
 
     expect(screen.getByRole('radio', { name: 'Colour, 1' })).toBeOnTheScreen();

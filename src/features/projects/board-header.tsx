@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import type { ProjectProgress } from '@/domain/statistics/project-progress';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 
 import { ProjectAboutRow } from './project-about-row';
 
@@ -24,6 +25,7 @@ export function BoardHeader({ progress, onShare }: BoardHeaderProps) {
   const navigation = useNavigation();
   const { project, completion, isFinished } = progress;
   const projectId = project.id;
+  const isSmallScreen = useIsSmallScreen();
   return (
     <HeaderBand>
       <View className="flex-row items-center px-1">
@@ -60,7 +62,9 @@ export function BoardHeader({ progress, onShare }: BoardHeaderProps) {
         <View className="flex-row items-end gap-3">
           <Text
             role="heading"
-            variant={project.name.length > LARGE_TITLE_MAX_LENGTH ? 'headline' : 'title'}
+            variant={
+              isSmallScreen || project.name.length > LARGE_TITLE_MAX_LENGTH ? 'headline' : 'title'
+            }
             color="onHeader"
             numberOfLines={2}
             className="flex-1"
@@ -68,7 +72,11 @@ export function BoardHeader({ progress, onShare }: BoardHeaderProps) {
             {project.name}
           </Text>
           {completion !== null && (
-            <Text aria-label={`${completion}% complete`} variant="title" color="headerAccent">
+            <Text
+              aria-label={`${completion}% complete`}
+              variant={isSmallScreen ? 'headline' : 'title'}
+              color="headerAccent"
+            >
               {completion}%
             </Text>
           )}

@@ -18,7 +18,7 @@ export function ClearAllCard({ onPress }: { onPress: () => void }) {
           Clear all data
         </Text>
         <Text variant="caption" color="textMuted">
-          Erases every entry and picture.
+          Removes every entry and picture.
         </Text>
       </View>
       <Icon name="forward" size={18} color="textMuted" />

@@ -18,7 +18,7 @@ export function ExportFirstSheet({ close }: { close: CloseSheet<ClearAllChoice> 
       icon="delete"
       tone="danger"
       title="Clear all data?"
-      message="Every film, material, review, dialogue line and project is erased from this phone. Only an export can bring them back."
+      message="Every film, material, review, dialogue line and project is cleared from this phone. Only an export can bring them back."
     >
       <Button icon="export" label="Export first" className="mt-1" onPress={() => close('export')} />
       <Button label="Continue to clear" variant="dangerSubtle" onPress={() => close('continue')} />
@@ -54,7 +54,7 @@ export function TypedConfirmationSheet({ onCleared, close }: TypedConfirmationSh
       {hasSharedBackup() && (
         <Notice
           tone="accent"
-          message="Check that your backup arrived before you erase. If it’s still being sent, erasing can stop it."
+          message="Check that your backup arrived before you clear. If it’s still being sent, clearing can stop it."
         />
       )}
       <TextField
@@ -68,10 +68,10 @@ export function TypedConfirmationSheet({ onCleared, close }: TypedConfirmationSh
         onChangeText={setText}
       />
       {status === 'failed' && (
-        <FieldError message="Couldn’t clear your notebook. Nothing was erased. Try again." />
+        <FieldError message="Couldn’t clear your notebook. Nothing was removed. Try again." />
       )}
       <Button
-        label="Erase everything"
+        label="Clear everything"
         variant="danger"
         className="mt-1"
         disabled={!isConfirmed}

@@ -320,13 +320,13 @@ describe('Clear all', () => {
   it.each(['', 'delete', 'DELET'])('stays disabled for “%s”', async (text) => {
     await typeConfirmation(text);
 
-    expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Clear everything' })).toBeDisabled();
   });
 
   it('accepts DELETE with the space that a keyboard appends', async () => {
     const device = await typeConfirmation('DELETE ');
 
-    await press('Erase everything');
+    await press('Clear everything');
 
     expect(await readStoredTitles(device)).toEqual([]);
   });
@@ -335,7 +335,7 @@ describe('Clear all', () => {
     const device = await typeConfirmation('DELETE');
     device.isDiskFull = true;
 
-    await press('Erase everything');
+    await press('Clear everything');
 
     expect(screen.getByText(/^Couldn’t clear your notebook/)).toBeOnTheScreen();
     expect(await readStoredTitles(device)).toEqual(['Old film']);
