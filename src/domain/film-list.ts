@@ -23,12 +23,13 @@ export type FilmSortOrder = (typeof FILM_SORT_ORDERS)[number];
 
 /** Enough for any number in a title to sort by value: "9" before "10". */
 const NUMBER_SORT_WIDTH = 12;
+const LEADING_PUNCTUATION_PATTERN = /^[\s!"'(.[¡¿«‹「『《]+/;
 
 /** `Intl.Collator` crosses into native code for each comparison on Hermes; a key is built once. */
 function toTitleSortKey(title: string): string {
-  return normalizeSearchText(title).replace(/\d+/g, (digits) =>
-    digits.padStart(NUMBER_SORT_WIDTH, '0'),
-  );
+  return normalizeSearchText(title)
+    .replace(LEADING_PUNCTUATION_PATTERN, '')
+    .replace(/\d+/g, (digits) => digits.padStart(NUMBER_SORT_WIDTH, '0'));
 }
 
 // Null becomes a value below the valid range, so that missing values are last in descending order.

@@ -81,6 +81,16 @@ describe('applyStatusRules', () => {
 });
 
 describe('sortFilms', () => {
+  it('ignores leading punctuation in titles', () => {
+    const quotedFilms = ['Brazil', '«Z»', '¡Átame!'].map((title) => createFilmFixture({ title }));
+
+    expect(sortFilms(quotedFilms, 'title').map(({ title }) => title)).toEqual([
+      '¡Átame!',
+      'Brazil',
+      '«Z»',
+    ]);
+  });
+
   it('orders numbers in titles by value', () => {
     const numberedFilms = ['12 Angry Men', '9 to 5', '2046'].map((title) =>
       createFilmFixture({ title }),

@@ -145,6 +145,19 @@ describe('Collection', () => {
     ).toBeOnTheScreen();
   });
 
+  it('dates a film today when a row moves it back from Want', async () => {
+    await openCollection();
+    await openRowMenu();
+    await press('Move to Want');
+    await openRowMenu();
+
+    await press('Move to Watched');
+
+    expect(
+      screen.getByRole('button', { name: 'Amélie · Watched · 10 Jan 2027' }),
+    ).toBeOnTheScreen();
+  });
+
   it('reports a status change that could not be written', async () => {
     const device = await openCollection();
     device.isDiskFull = true;

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { findById } from '@/domain/collections';
-import { type Film, FILM_STATUS_LABELS, FILM_STATUSES } from '@/domain/film';
+import { type Film, FILM_STATUS_LABELS, FILM_STATUSES, type FilmStatus } from '@/domain/film';
 import { useLeaveWhenDeleted } from '@/hooks/use-leave-when-deleted';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useNotebook } from '@/stores/notebook-context';
@@ -22,6 +23,15 @@ import { useLinkedRows } from './use-linked-rows';
 
 function FilmOverview({ film }: { film: Film }) {
   const { changeStatus } = useFilmCommands();
+  // Want clears the rating and date. Switching back during the same visit restores them.
+  const filmBeforeWantRef = useRef<Film | null>(null);
+
+  function handleStatusChange(status: FilmStatus) {
+    if (status === 'want') filmBeforeWantRef.current = film;
+    const restoredFilm = film.status === 'want' ? filmBeforeWantRef.current : null;
+    void changeStatus(film, status, restoredFilm ?? film);
+  }
+
   return (
     <View className="gap-4 px-4 pt-4">
       <SegmentedControl
@@ -29,7 +39,7 @@ function FilmOverview({ film }: { film: Film }) {
         values={FILM_STATUSES}
         valueLabels={FILM_STATUS_LABELS}
         value={film.status}
-        onChange={(status) => void changeStatus(film, status)}
+        onChange={handleStatusChange}
       />
       {film.plot !== null && <Text selectable>{film.plot}</Text>}
       {film.note !== null && (

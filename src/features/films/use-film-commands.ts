@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { useOverlay } from '@/components/overlay/use-overlay';
 import { countWhere } from '@/domain/collections';
@@ -35,25 +35,20 @@ export function useFilmCommands() {
   const actions = useActions();
   const readNotebook = useNotebookReader();
   const { confirmDelete, reportFailure, showToast } = useOverlay();
-  /** The film that was last moved to Want, as it was before that cleared its rating and date. */
-  const clearedFilmRef = useRef<Film | null>(null);
 
   return useMemo(
     () => ({
       /**
-       * Applies `status` at once and offers an Undo. Both the Undo and a move back from Want restore
-       * the rating and date that Want cleared.
+       * Applies `status` at once, with the rating and date of `viewingSource`, and offers an Undo
+       * that restores those of `film`.
        */
-      changeStatus: async (film: Film, status: FilmStatus) => {
+      changeStatus: async (film: Film, status: FilmStatus, viewingSource = film) => {
         const saveViewing = (newStatus: FilmStatus, { rating, watchedOn }: Film) =>
           reportFailure(
             actions.updateFilmViewing(film.id, { status: newStatus, rating, watchedOn }),
             STATUS_FAILURE_MESSAGE,
           );
-        const clearedFilm = clearedFilmRef.current;
-        const isRestoring = film.status === 'want' && clearedFilm?.id === film.id;
-        if (!(await saveViewing(status, isRestoring ? clearedFilm : film))) return;
-        if (status === 'want') clearedFilmRef.current = film;
+        if (!(await saveViewing(status, viewingSource))) return;
         showToast({
           message: describeStatusChange(film, status),
           action: { label: 'Undo', onPress: () => void saveViewing(film.status, film) },

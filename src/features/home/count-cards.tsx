@@ -63,7 +63,8 @@ function MaterialsCard() {
   const openTab = useOpenTab();
   const materials = useNotebook((state) => state.materials);
   const filmCount = useMemo(() => countSourceFilms(materials), [materials]);
-  const caption = filmCount > 0 ? `from ${formatCount(filmCount, 'film')}` : 'stills and shots';
+  const noun = materials.length === 1 ? 'still' : 'stills and shots';
+  const caption = filmCount > 0 ? `from ${formatCount(filmCount, 'film')}` : noun;
   return (
     <CountCard
       title="Materials"
