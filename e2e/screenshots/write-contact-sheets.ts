@@ -36,7 +36,10 @@ async function writeContactSheets() {
     for (let start = 0; start < picturePaths.length; start += PICTURES_PER_SHEET) {
       const sheetNumber = String(start / PICTURES_PER_SHEET + 1).padStart(2, '0');
       await page.setContent(renderSheet(picturePaths.slice(start, start + PICTURES_PER_SHEET)));
-      await page.screenshot({ path: path.join(SHEET_DIRECTORY, `${projectName}-${sheetNumber}.png`), fullPage: true });
+      await page.screenshot({
+        path: path.join(SHEET_DIRECTORY, `${projectName}-${sheetNumber}.png`),
+        fullPage: true,
+      });
     }
   }
   await browser.close();
