@@ -7,8 +7,9 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SCREEN_MARGIN } from '@/constants/tokens';
-import { countWhere } from '@/domain/collections';
-import { matchesTaskFilter, type Task, TASK_FILTERS, type TaskFilter } from '@/domain/task';
+import { findById } from '@/domain/collections';
+import { countTasksByFilter } from '@/domain/statistics/counts';
+import { type Task, TASK_FILTERS, type TaskFilter } from '@/domain/task';
 import { listFilteredTasks } from '@/domain/task-list';
 import { formatCount } from '@/domain/text';
 import { useToday } from '@/hooks/use-today';
@@ -41,13 +42,10 @@ export function TaskListScreen({ navigation, route }: StackScreenProps<'TaskList
     () => listFilteredTasks(tasks, filter, today),
     [tasks, filter, today],
   );
-  const projectsById = useMemo(
-    () => new Map(projects.map((project) => [project.id, project])),
-    [projects],
-  );
+  const taskCounts = useMemo(() => countTasksByFilter(tasks, today), [tasks, today]);
 
   function renderCard({ item: task }: { item: Task }) {
-    const project = projectsById.get(task.projectId);
+    const project = findById(projects, task.projectId);
     if (!project) return null;
     return (
       <TaskCard task={task} project={project} today={today} handlers={handlers} isProjectNamed />
@@ -66,7 +64,7 @@ export function TaskListScreen({ navigation, route }: StackScreenProps<'TaskList
         options={TASK_FILTERS.map((value) => ({
           value,
           label: FILTER_LABELS[value],
-          count: countWhere(tasks, (task) => matchesTaskFilter(task, value, today)),
+          count: taskCounts[value],
         }))}
         value={filter}
         onChange={(value) => navigation.setParams({ filter: value })}
