@@ -58,6 +58,10 @@ export function countWhere<Item>(
   return items.reduce((count, item) => (predicate(item) ? count + 1 : count), 0);
 }
 
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 export function groupBy<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { countWhere, groupBy } from '../collections';
+import { countWhere, groupBy, sumValues } from '../collections';
 import {
   addMonths,
   type DateRange,
@@ -76,6 +76,5 @@ export function findLatestBucketWithFilms(
 export function calculateAverageRating(films: readonly Film[]): number | null {
   const ratings = films.flatMap((film) => film.rating ?? []);
   if (ratings.length === 0) return null;
-  const ratingSum = ratings.reduce((sum, rating) => sum + rating, 0);
-  return Math.round((ratingSum * 10) / ratings.length) / 10;
+  return Math.round((sumValues(ratings) * 10) / ratings.length) / 10;
 }

@@ -1,5 +1,5 @@
 import type { Category } from '../category';
-import { groupBy } from '../collections';
+import { groupBy, sumValues } from '../collections';
 import type { Material } from '../material';
 import { compareNames } from '../text';
 
@@ -35,10 +35,6 @@ function apportionTotal(total: number, counts: readonly number[]): number[] {
       .map(({ index }) => index),
   );
   return floors.map((floor, index) => (roundedUpIndexes.has(index) ? floor + 1 : floor));
-}
-
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 export function calculateMaterialsByCategory(
